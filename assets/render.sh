@@ -29,7 +29,8 @@ render_image PNG24:icon.png 1024 680 \
 render_image PNG32:android-icon-foreground.png 1024 460
 render_image PNG32:android-icon-monochrome.png 1024 460 "${silhouette[@]}"
 render_image PNG32:notification-icon.png 96 84 "${silhouette[@]}"
-render_image PNG32:complication.png 96 92 "${silhouette[@]}"
+# WidgetKit refuses an image much larger than the complication that shows it.
+render_image PNG32:complication.png 64 62 "${silhouette[@]}"
 # The navy disc keeps the pale cuff visible on the light splash background.
 render_image PNG32:splash-icon.png 1024 620 \
   \( -size 1024x1024 xc:none -fill '#1E2761' -draw 'circle 512,512 512,2' \) +swap -composite

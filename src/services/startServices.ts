@@ -1,0 +1,18 @@
+import { listDraftPhotoPaths } from './attacks/drafts';
+import { eraseResidualData } from './deleteAllData';
+import type { AppDependencies, Services } from './dependencies';
+import { openDiary } from './openDiary';
+import { trackSystemUi } from './systemUi';
+
+/** Completes the clean-up of operations that the previous launch left unfinished. */
+async function recoverInterruptedWork(services: Services): Promise<void> {
+  await eraseResidualData(services, await services.database.read(listDraftPhotoPaths));
+}
+
+export async function startServices(dependencies: AppDependencies): Promise<Services> {
+  const database = await openDiary(await dependencies.openConnection(), dependencies.getLocale());
+  const services: Services = { ...dependencies, ...trackSystemUi(dependencies), database };
+  // A failed clean-up must not keep the user from an intact diary.
+  await recoverInterruptedWork(services).catch(services.logError);
+  return services;
+}

@@ -1,0 +1,33 @@
+import { listTriggers, upsertTriggers } from '../data/triggers';
+import { getTriggerKey, type Trigger, triggerLabelSchema } from '../domain/trigger';
+import type { Services } from './dependencies';
+
+export function findTriggerByLabel(
+  triggers: readonly Trigger[],
+  label: string,
+): Trigger | undefined {
+  return triggers.find((trigger) => getTriggerKey(trigger.label) === getTriggerKey(label));
+}
+
+/** Adds a trigger, or unarchives and returns the one that already has `label`. */
+export function addTrigger(
+  services: Pick<Services, 'database' | 'createId'>,
+  label: string,
+): Promise<Trigger> {
+  return services.database.write(async (sql) => {
+    const validLabel = triggerLabelSchema.parse(label);
+    const storedTrigger = findTriggerByLabel(await listTriggers(sql), validLabel);
+    const trigger = {
+      ...(storedTrigger ?? { id: services.createId(), label: validLabel, builtIn: false }),
+      archived: false,
+    };
+    await upsertTriggers(sql, [trigger]);
+    return trigger;
+  });
+}
+
+export function saveTrigger(services: Pick<Services, 'database'>, trigger: Trigger): Promise<void> {
+  return services.database.write((sql) =>
+    upsertTriggers(sql, [{ ...trigger, label: triggerLabelSchema.parse(trigger.label) }]),
+  );
+}

@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { addPrintEndpoint } = tsx.require('./chromium/printEndpoint.ts', __filename);
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = addPrintEndpoint;
+
+module.exports = config;

@@ -26,8 +26,11 @@ export function addTrigger(
   });
 }
 
-export function saveTrigger(services: Pick<Services, 'database'>, trigger: Trigger): Promise<void> {
-  return services.database.write((sql) =>
-    upsertTriggers(sql, [{ ...trigger, label: triggerLabelSchema.parse(trigger.label) }]),
-  );
+export async function saveTrigger(
+  services: Pick<Services, 'database'>,
+  trigger: Trigger,
+): Promise<Trigger> {
+  const validTrigger = { ...trigger, label: triggerLabelSchema.parse(trigger.label) };
+  await services.database.write((sql) => upsertTriggers(sql, [validTrigger]));
+  return validTrigger;
 }

@@ -1,0 +1,37 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ToastHost } from '../src/components/common/ToastHost';
+import { AppLockGate } from '../src/components/lock/AppLockGate';
+import { useBackgroundWork } from '../src/hooks/useBackgroundWork';
+import { useRuntime } from '../src/hooks/useServices';
+import { useSetting } from '../src/hooks/useSettings';
+import { NavigationRoot } from './NavigationRoot';
+import { RootNavigator } from './RootNavigator';
+import { ThemeProvider } from './ThemeProvider';
+
+/** The layers of the running app, from the bottom: screens, sheets, toasts and the lock. */
+export function AppShell(): ReactElement {
+  const isSheetOpen = useStore(useRuntime().overlayStore, (state) => state.openSheetCount > 0);
+  useBackgroundWork();
+  return (
+    <ThemeProvider appearance={useSetting('appearance')}>
+      <NavigationRoot>
+        <AppLockGate>
+          <PortalProvider>
+            <View aria-hidden={isSheetOpen} style={styles.screens}>
+              <RootNavigator />
+            </View>
+          </PortalProvider>
+          <ToastHost />
+        </AppLockGate>
+      </NavigationRoot>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

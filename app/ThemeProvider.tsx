@@ -1,0 +1,22 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Appearance } from '../src/domain/settings';
+import { ColorSchemeContext } from '../src/hooks/useTheme';
+
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,3 @@
+export function AttackDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttackFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CreateCsvScreen(): null {
+  return null;
+}

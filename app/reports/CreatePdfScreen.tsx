@@ -1,0 +1,3 @@
+export function CreatePdfScreen(): null {
+  return null;
+}

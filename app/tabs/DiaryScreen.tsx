@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { BackupReminderCard } from '../../src/components/backup/BackupReminderCard';
+import { CheckInCard } from '../../src/components/checkIn/CheckInCard';
+import { Button } from '../../src/components/common/Button';
+import { EmptyState } from '../../src/components/common/EmptyState';
+import { QueryView } from '../../src/components/common/QueryView';
+import { Screen } from '../../src/components/common/Screen';
+import { ScreenTitle } from '../../src/components/common/ScreenTitle';
+import { DIARY_SKELETON_HEIGHTS, DiaryList } from '../../src/components/diary/DiaryList';
+import { FloatingActions } from '../../src/components/diary/FloatingActions';
+import { IncompleteFilter } from '../../src/components/diary/IncompleteFilter';
+import { WeekCard } from '../../src/components/diary/WeekCard';
+import { AttackNowButton } from '../../src/components/quickLog/AttackNowButton';
+import { InProgressCard } from '../../src/components/quickLog/InProgressCard';
+import { useDiary } from '../../src/hooks/useDiary';
+import { useInProgressAttack } from '../../src/hooks/useInProgressAttack';
+
+export function DiaryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { query, loadNextPage, setIncompleteOnly } = useDiary();
+  const inProgressAttack = useInProgressAttack();
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const logButton = (
+    <Button label="Log attack" icon="add" onPress={() => navigation.navigate('AttackForm', {})} />
+  );
+
+  if (!query.data?.overview.hasAttacks) {
+    return (
+      <Screen isTab>
+        <ScreenTitle title="Diary" />
+        <QueryView query={query} subject="your diary" skeletonHeights={DIARY_SKELETON_HEIGHTS}>
+          {() => (
+            <>
+              <EmptyState
+                title="No attacks logged yet"
+                message="When your fingers or toes change color, a few taps are all it takes."
+              >
+                {logButton}
+                <AttackNowButton />
+              </EmptyState>
+              <CheckInCard />
+            </>
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const { entries, overview, incompleteOnly } = query.data;
+  return (
+    <Screen isTab isScrollable={false}>
+      <DiaryList
+        entries={entries}
+        bottomInset={actionsHeight}
+        onEndReached={loadNextPage}
+        header={
+          <>
+            <ScreenTitle title="Diary" />
+            {inProgressAttack ? (
+              <InProgressCard inProgressAttack={inProgressAttack} />
+            ) : (
+              <>
+                <WeekCard overview={overview} />
+                <CheckInCard />
+                <BackupReminderCard />
+              </>
+            )}
+            {overview.incompleteCount > 0 && (
+              <IncompleteFilter
+                incompleteCount={overview.incompleteCount}
+                incompleteOnly={incompleteOnly}
+                onChange={setIncompleteOnly}
+              />
+            )}
+          </>
+        }
+      />
+      <FloatingActions onHeightChange={setActionsHeight}>
+        {!inProgressAttack && <AttackNowButton />}
+        {logButton}
+      </FloatingActions>
+    </Screen>
+  );
+}

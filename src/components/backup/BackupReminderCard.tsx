@@ -1,0 +1,3 @@
+export function BackupReminderCard(): null {
+  return null;
+}

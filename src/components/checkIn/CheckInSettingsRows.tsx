@@ -1,0 +1,3 @@
+export function CheckInSettingsRows(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttackNowButton(): null {
+  return null;
+}

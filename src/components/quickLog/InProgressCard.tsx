@@ -1,0 +1,3 @@
+export function InProgressCard(_props: { inProgressAttack: object }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LocationCaptureRow(): null {
+  return null;
+}

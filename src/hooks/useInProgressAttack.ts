@@ -1,0 +1,3 @@
+export function useInProgressAttack(): object | null {
+  return null;
+}

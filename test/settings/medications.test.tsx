@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { listMedications } from '../../src/data/medications';
+import { parseIsoDate } from '../../src/domain/time/calendar';
+import { openTab, pickDate, pressButton, renderApp, typeText } from '../support/app';
+import { buildMedication } from '../support/builders';
+import type { DeviceOptions } from '../support/device';
+
+async function openMedications(options?: DeviceOptions) {
+  const device = await renderApp(options);
+  await openTab('Settings');
+  await pressButton('Medications');
+  return device;
+}
+
+test('adds a medication with a trimmed name and a start date', async () => {
+  const device = await openMedications();
+
+  await pressButton('Add medication');
+  await typeText('Name', ' Losartan ');
+  await typeText('Dose (optional)', '50 mg');
+  await pickDate(device, 'Start date', '2026-01-05');
+  await pressButton('Save medication');
+
+  expect(
+    screen.getByRole('button', { name: 'Losartan, 50 mg · From 5 Jan 2026' }),
+  ).toBeOnTheScreen();
+});
+
+test('refuses a name of 61 characters with an inline hint', async () => {
+  const device = await openMedications();
+
+  await pressButton('Add medication');
+  await typeText('Name', 'x'.repeat(61));
+  await pressButton('Save medication');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Keep the name to 60 characters or fewer.');
+  expect(await device.runSql(listMedications)).toEqual([]);
+});
+
+test('refuses a stop date before the start date', async () => {
+  const medication = buildMedication({ startDay: parseIsoDate('2026-01-10') });
+  const device = await openMedications({ medications: [medication] });
+
+  await pressButton(/^Nifedipine/);
+  await pickDate(device, 'Stop date', '2026-01-09');
+  await pressButton('Save medication');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    "The stop date can't be before the start date.",
+  );
+});
+
+test('keeps the id of an edited medication', async () => {
+  const medication = buildMedication();
+  const device = await openMedications({ medications: [medication] });
+
+  await pressButton(/^Nifedipine/);
+  await typeText('Dose (optional)', '60 mg');
+  await pressButton('Save medication');
+
+  expect(await device.runSql(listMedications)).toMatchObject([
+    { id: medication.id, dose: '60 mg' },
+  ]);
+});
+
+test.each([
+  ['Archive', true],
+  ['Unarchive', false],
+])('"%s" toggles the active flag', async (verb, active) => {
+  const device = await openMedications({ medications: [buildMedication({ active })] });
+
+  await pressButton(`${verb} Nifedipine`);
+
+  expect(await device.runSql(listMedications)).toMatchObject([{ active: !active }]);
+});
+
+test('keeps the input when the write fails', async () => {
+  const device = await openMedications();
+  await pressButton('Add medication');
+  await typeText('Name', 'Losartan');
+  device.failStatements(/INSERT INTO medications/);
+
+  await pressButton('Save medication');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+  expect(screen.getByDisplayValue('Losartan')).toBeOnTheScreen();
+});

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ToastHost } from '../src/components/common/ToastHost';
 import { AppLockGate } from '../src/components/lock/AppLockGate';
 import { useBackgroundWork } from '../src/hooks/useBackgroundWork';
+import { useQuickAction } from '../src/hooks/useQuickAction';
 import { useRuntime } from '../src/hooks/useServices';
 import { useSetting } from '../src/hooks/useSettings';
 import { NavigationRoot } from './NavigationRoot';
@@ -19,6 +20,7 @@ export function AppShell(): ReactElement {
   return (
     <ThemeProvider appearance={useSetting('appearance')}>
       <NavigationRoot>
+        <QuickActionListener />
         <AppLockGate>
           <PortalProvider>
             <View aria-hidden={isSheetOpen} style={styles.screens}>
@@ -30,6 +32,12 @@ export function AppShell(): ReactElement {
       </NavigationRoot>
     </ThemeProvider>
   );
+}
+
+/** A component of its own, because the hook requires the navigation container. */
+function QuickActionListener(): null {
+  useQuickAction();
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -4,15 +4,17 @@ import { App } from '../../app/App';
 import { parseIsoDate } from '../../src/domain/time/calendar';
 import { createTestDevice, type DeviceOptions, type TestDevice } from './device';
 
-/** Runs `action` and all the promise work that it starts, including the resulting renders. */
+const SETTLE_STEP_MS = 20;
+const SETTLE_STEP_COUNT = 3;
+
+/** Runs `action` and the work that it starts, including renders and the queries of their effects. */
 export async function runAndSettle(action: () => unknown = () => undefined) {
-  const flushPromises = () => new Promise(jest.requireActual('node:timers').setImmediate);
   await act(async () => {
     await action();
-    await flushPromises();
   });
-  // The effects of those renders start queries of their own.
-  await act(flushPromises);
+  for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE_STEP_MS));
+  }
 }
 
 export async function launchApp(device: TestDevice) {

@@ -1,5 +1,3 @@
-import { configure } from '@testing-library/react-native';
-
 // Each mock is the one that its library ships.
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -16,7 +14,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-configure({ asyncUtilTimeout: 10_000 });
+// With real timers, the navigators and lists would update between the steps of a test.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+});
 
 // A warning from React or a library fails the test that causes it.
 let consoleMessages: unknown[][] = [];

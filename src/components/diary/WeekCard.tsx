@@ -18,6 +18,9 @@ export function WeekCard({ overview }: { overview: DiaryOverview }): ReactElemen
   const { formatDay } = useDateFormatter();
   const { weekDays, weekAttackCount, previousWeekAttackCount } = overview;
   const maxCount = Math.max(MIN_SCALE_COUNT, ...weekDays.map(({ attackCount }) => attackCount));
+  const previousWeekText =
+    previousWeekAttackCount === null ? '' : `${formatInteger(previousWeekAttackCount)} last week`;
+  const totalLabel = `${formatCount(weekAttackCount, 'attack')} this week. ${previousWeekText}`;
   const chartLabel = weekDays
     .filter(({ day, attackCount }) => day <= today || attackCount > 0)
     .map(({ day, attackCount }) => `${formatDay(day, 'weekday')} ${attackCount}`)
@@ -25,24 +28,19 @@ export function WeekCard({ overview }: { overview: DiaryOverview }): ReactElemen
 
   return (
     <Card style={styles.card}>
-      <View accessible>
+      <View accessible role="img" aria-label={totalLabel}>
         <AppText variant="small" color="textSecondary">
           This week
         </AppText>
-        <View
-          aria-label={`${formatCount(weekAttackCount, 'attack')} this week`}
-          accessible
-          role="img"
-          style={styles.total}
-        >
+        <View style={styles.total}>
           <AppText variant="figure">{formatInteger(weekAttackCount)}</AppText>
           <AppText variant="small" color="textSecondary">
             {weekAttackCount === 1 ? 'attack' : 'attacks'}
           </AppText>
         </View>
-        {previousWeekAttackCount !== null && (
+        {previousWeekText !== '' && (
           <AppText variant="caption" color="textSecondary">
-            {formatInteger(previousWeekAttackCount)} last week
+            {previousWeekText}
           </AppText>
         )}
       </View>

@@ -19,8 +19,9 @@ import { useInProgressAttack } from '../../src/hooks/useInProgressAttack';
 
 export function DiaryScreen(): ReactElement {
   const navigation = useNavigation();
-  const { query, loadNextPage, setIncompleteOnly } = useDiary();
+  // Queries resolve in hook order, so the week card never flashes before the in-progress card.
   const inProgressAttack = useInProgressAttack();
+  const { query, loadNextPage, setIncompleteOnly } = useDiary();
   const [actionsHeight, setActionsHeight] = useState(0);
   const logButton = (
     <Button label="Log attack" icon="add" onPress={() => navigation.navigate('AttackForm', {})} />
@@ -49,6 +50,7 @@ export function DiaryScreen(): ReactElement {
   }
 
   const { entries, overview, incompleteOnly } = query.data;
+  const isTimerRunning = inProgressAttack !== null && !inProgressAttack.isExpired;
   return (
     <Screen isTab isScrollable={false}>
       <DiaryList
@@ -58,9 +60,8 @@ export function DiaryScreen(): ReactElement {
         header={
           <>
             <ScreenTitle title="Diary" />
-            {inProgressAttack ? (
-              <InProgressCard inProgressAttack={inProgressAttack} />
-            ) : (
+            {inProgressAttack && <InProgressCard inProgressAttack={inProgressAttack} />}
+            {!isTimerRunning && (
               <>
                 <WeekCard overview={overview} />
                 <CheckInCard />
@@ -78,7 +79,7 @@ export function DiaryScreen(): ReactElement {
         }
       />
       <FloatingActions onHeightChange={setActionsHeight}>
-        {!inProgressAttack && <AttackNowButton />}
+        {!isTimerRunning && <AttackNowButton />}
         {logButton}
       </FloatingActions>
     </Screen>

@@ -1,3 +1,9 @@
-export function AttackNowButton(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { useAttackNow } from '../../hooks/useAttackNow';
+import { Button } from '../common/Button';
+
+export function AttackNowButton(): ReactElement {
+  const { run } = useAttackNow();
+  return <Button variant="secondary" icon="flash" label="Attack now" onPress={run} />;
 }

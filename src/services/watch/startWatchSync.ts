@@ -1,6 +1,32 @@
 import type { Services } from '../dependencies';
 import type { Unsubscribe } from '../ports/device';
+import { createSerialRunner } from '../scheduling';
+import { type InboxServices, processInbox } from './processInbox';
+import { createStatusPublisher } from './statusPublisher';
 
-export function startWatchSync(_services: Services): Unsubscribe {
-  return () => undefined;
+/** Syncs at once, on each link event, on each return to the foreground and after each write. */
+export function startWatchSync(services: InboxServices & Pick<Services, 'lifecycle'>): Unsubscribe {
+  const { database, watchLink, lifecycle, logError } = services;
+  const publisher = createStatusPublisher(services);
+
+  const requestSync = createSerialRunner(async () => {
+    // An unreadable inbox must not hold back a wipe.
+    await processInbox(services).catch(logError);
+    await publisher.publishChanges();
+  }, logError);
+
+  function requestFullSync(): void {
+    publisher.clearSentMessages();
+    requestSync();
+  }
+
+  const subscriptions = [
+    database.subscribe(requestSync),
+    watchLink.subscribe(requestFullSync),
+    lifecycle.subscribe((state) => {
+      if (state === 'active') requestFullSync();
+    }),
+  ];
+  requestSync();
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

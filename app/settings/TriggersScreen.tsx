@@ -26,7 +26,7 @@ export function TriggersScreen(): ReactElement {
     return {
       id: trigger.id,
       title: trigger.label,
-      description: trigger.builtIn ? undefined : 'Added by you. Tap to rename.',
+      description: trigger.builtIn ? undefined : 'Added by you',
       isArchived: trigger.archived,
       onEdit: trigger.builtIn ? undefined : () => setSheet({ trigger }),
       onToggleArchived: () => archiveAction.run(trigger),

@@ -1,10 +1,11 @@
-import { capitalizeText } from './text';
+import { capitalizeText, formatCount } from './text';
 import {
   type Digit,
   DIGITS_BY_GROUP,
   FACE_ZONES,
   LIMB_GROUPS,
   type LimbGroup,
+  listGroupZones,
   type Side,
   SIDES,
   type Zone,
@@ -52,11 +53,30 @@ function describeGroup(group: LimbGroup, zones: readonly Zone[]): string[] {
   return affectedSides.map((side) => describeLimb(group, side, digitsBySide[side]));
 }
 
-/** "Left index, middle" or "Both hands, nose". Returns "" when `zones` is empty. */
-export function formatZoneSummary(zones: readonly Zone[]): string {
+function joinGroupPhrases(zones: readonly Zone[], listPhrases: typeof describeGroup): string {
   const phrases = [
-    ...LIMB_GROUPS.flatMap((group) => describeGroup(group, zones)),
+    ...LIMB_GROUPS.flatMap((group) => listPhrases(group, zones)),
     ...FACE_ZONES.filter((zone) => zones.includes(zone)),
   ];
-  return capitalizeText(phrases.join(', '));
+  const hasDigitList = phrases.some((phrase) => phrase.includes(','));
+  return capitalizeText(phrases.join(hasDigitList ? ' · ' : ', '));
+}
+
+/** "Left index, middle" or "Both hands, nose". Returns "" when `zones` is empty. */
+export function formatZoneSummary(zones: readonly Zone[]): string {
+  return joinGroupPhrases(zones, describeGroup);
+}
+
+const DIGIT_NOUNS: Record<LimbGroup, string> = { hands: 'finger', feet: 'toe' };
+
+function describeGroupBriefly(group: LimbGroup, zones: readonly Zone[]): string[] {
+  const phrases = describeGroup(group, zones);
+  if (phrases.length <= 1 && !phrases.join().includes(',')) return phrases;
+  const digitCount = listGroupZones(group).filter((zone) => zones.includes(zone)).length;
+  return [formatCount(digitCount, DIGIT_NOUNS[group])];
+}
+
+/** Counts the digits that the full summary would list: "4 fingers, 2 toes, nose". */
+export function formatBriefZoneSummary(zones: readonly Zone[]): string {
+  return joinGroupPhrases(zones, describeGroupBriefly);
 }

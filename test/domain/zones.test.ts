@@ -1,3 +1,4 @@
+import { formatAttackRowTitle } from '../../src/domain/attackTitle';
 import { listDigitZones, listGroupZones, normalizeZones } from '../../src/domain/zones';
 import { formatZoneSummary } from '../../src/domain/zoneSummary';
 
@@ -14,6 +15,7 @@ test.each([
   ],
   ['Left big, second toes', ['left_big_toe', 'left_second_toe']],
   ['Left little toe, ears, lips', ['lips', 'ears', 'left_little_toe']],
+  ['Left index, ring · nose', ['left_index_finger', 'left_ring_finger', 'nose']],
   ['Hands, feet', ['hands', 'feet']],
   ['', []],
 ])('summarizes zones as "%s"', (expectedSummary, zones) => {
@@ -22,4 +24,15 @@ test.each([
 
 test('a digit replaces the coarse zone of its own group only', () => {
   expect(normalizeZones(['hands', 'feet', 'left_thumb'])).toEqual(['left_thumb', 'feet']);
+});
+
+test('a row title counts the digits when their names are too long', () => {
+  const zones = [
+    'left_index_finger',
+    'left_ring_finger',
+    'right_thumb',
+    ...listDigitZones('feet', 'left'),
+    'nose',
+  ];
+  expect(formatAttackRowTitle({ zones, incomplete: false })).toBe('3 fingers, left foot, nose');
 });

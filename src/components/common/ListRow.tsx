@@ -48,9 +48,16 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   /** A separate control at the end of the row, in place of the chevron. */
   trailing?: ReactNode;
+  /** Shows what a tap on the row does. */
+  actionIcon?: IconName;
 }
 
-export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactElement {
+export function ListRow({
+  onPress,
+  trailing,
+  actionIcon = trailing ? undefined : 'chevron-forward',
+  ...content
+}: ListRowProps): ReactElement {
   const label = [content.title, content.value, content.description].filter(Boolean).join(', ');
   return (
     <RowContainer>
@@ -59,7 +66,7 @@ export function ListRow({ onPress, trailing, ...content }: ListRowProps): ReactE
           {onPress ? (
             <TapTarget label={label} onPress={onPress}>
               <RowContent {...content}>
-                {!trailing && <Icon name="chevron-forward" color="textSecondary" />}
+                {actionIcon && <Icon name={actionIcon} color="textSecondary" />}
               </RowContent>
             </TapTarget>
           ) : (

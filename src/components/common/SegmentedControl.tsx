@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/layout';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceGrid';
@@ -65,7 +65,9 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '100%',
     padding: SPACING.xs,
     borderRadius: RADIUS.card - SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
   },
   radio: { backgroundColor: colors.selectedFill },
-  tab: { backgroundColor: colors.surfaceRaised },
+  tab: { borderColor: colors.chartMark, backgroundColor: colors.surfaceRaised },
 }));

@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,8 +14,6 @@ import { useRuntime } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-export const InsideSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -62,6 +60,8 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         topInset={insets.top + SPACING.lg}
         enablePanDownToClose={isDismissible}
+        overDragResistanceFactor={0}
+        enableOverDrag={false}
         handleComponent={null}
         backgroundComponent={null}
         backdropComponent={isDismissible ? DismissingBackdrop : InertBackdrop}
@@ -81,7 +81,7 @@ export function Sheet({
               </AppText>
               <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />
             </View>
-            <InsideSheetContext value>{children}</InsideSheetContext>
+            {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
@@ -15,15 +16,16 @@ export interface Step {
 
 interface StepperProps {
   valueText: string;
+  valueColor?: ColorName;
   steps: readonly Step[];
   onStep: (amount: number) => void;
 }
 
 /** A large value above a row of buttons that change it. */
-export function Stepper({ valueText, steps, onStep }: StepperProps): ReactElement {
+export function Stepper({ valueText, valueColor, steps, onStep }: StepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
-      <AppText variant="figure" align="center" aria-live="polite">
+      <AppText variant="figure" color={valueColor} align="center" aria-live="polite">
         {valueText}
       </AppText>
       <View style={styles.steps}>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/layout';
+import { ICON_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from './AppText';
 import { RowContent, type RowContentProps } from './ListRow';
 import { RowContainer } from './RowGroup';
 import { TapTarget } from './TapTarget';
@@ -20,6 +21,7 @@ export function SwitchRow({
   isOn,
   onChange,
   isDisabled,
+  description,
   ...content
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
@@ -28,7 +30,7 @@ export function SwitchRow({
       <TapTarget
         role="switch"
         label={content.title}
-        hint={content.description}
+        hint={description}
         isSelected={isOn}
         isDisabled={isDisabled}
         onPress={() => onChange(!isOn)}
@@ -38,12 +40,23 @@ export function SwitchRow({
             <View style={styles.thumb} />
           </View>
         </RowContent>
+        {description !== undefined && (
+          <AppText
+            variant="small"
+            color="textSecondary"
+            style={[styles.description, content.icon && styles.indented]}
+          >
+            {description}
+          </AppText>
+        )}
       </TapTarget>
     </RowContainer>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  description: { marginTop: -SPACING.xs, paddingBottom: SPACING.sm },
+  indented: { paddingLeft: ICON_SIZE.md + SPACING.md },
   track: {
     width: 2 * THUMB_SIZE + SPACING.xs,
     padding: SPACING.xs,

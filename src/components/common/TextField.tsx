@@ -1,15 +1,14 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { type FocusEvent, TextInput, type TextInputProps, View } from 'react-native';
 
 import { BORDER_WIDTH, BUTTON_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
 import { DEFAULT_MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
 import { createStylesHook, useColors, useThemeScheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { InlineMessage } from './InlineMessage';
-import { InsideSheetContext } from './Sheet';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' | 'onFocus'> {
   label: string;
   /** For a field whose card title already names it. */
   isLabelHidden?: boolean;
@@ -25,8 +24,13 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const enclosingSheet = useBottomSheetInternal(true);
+
+  // A sheet moves above the keyboard only once it knows that the focused input is its own.
+  function reportFocus({ nativeEvent: { target } }: FocusEvent): void {
+    enclosingSheet?.animatedKeyboardState.set((state) => ({ ...state, target }));
+  }
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -34,7 +38,8 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <Input
+      <TextInput
+        onFocus={reportFocus}
         aria-label={label}
         keyboardAppearance={useThemeScheme()}
         maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { AttackFields } from '../../domain/attack';
-import { formatAttackTitle } from '../../domain/attackTitle';
+import { formatAttackRowTitle, formatAttackTitle } from '../../domain/attackTitle';
 import { BAND_LABELS, COLOR_LABELS } from '../../domain/labels';
 import { formatTemperature } from '../../domain/temperature';
 import { useDateFormatter, useToday } from '../../hooks/useEnvironment';
@@ -29,10 +29,9 @@ export const AttackListItem = memo(function AttackListItem({
   const unit = useSetting('unit');
   const { formatTime, formatRelativeTime } = useDateFormatter();
   const { tempC } = attack.temperature;
-  const title = formatAttackTitle(attack);
   const duration = attack.durationBand && BAND_LABELS[attack.durationBand];
   const labelParts = [
-    title,
+    formatAttackTitle(attack),
     formatRelativeTime(attack.startedAt, today),
     `severity ${attack.severity ?? 'not recorded'}`,
     duration,
@@ -50,11 +49,17 @@ export const AttackListItem = memo(function AttackListItem({
       <SeverityTile severity={attack.severity} />
       <View style={styles.body}>
         <View style={styles.text}>
-          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="cardTitle">{formatAttackRowTitle(attack)}</AppText>
           <View style={styles.details}>
             <AppText variant="small" color="textSecondary">
-              {[formatTime(attack.startedAt), duration].filter(Boolean).join(' · ')}
+              {formatTime(attack.startedAt)}
+              {duration && ' ·'}
             </AppText>
+            {duration && (
+              <AppText variant="small" color="textSecondary">
+                {duration}
+              </AppText>
+            )}
             <View style={styles.dots}>
               {attack.colors.map((color) => (
                 <ColorDot key={color} color={color} />
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  dots: { flexDirection: 'row', gap: SPACING.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  dots: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.xs },
   badges: { maxWidth: '100%', alignItems: 'flex-end', gap: SPACING.xs },
 });

@@ -23,6 +23,7 @@ function ItemRows({ items }: { items: readonly ArchivableItem[] }): ReactElement
           key={item.id}
           title={item.title}
           description={item.description}
+          actionIcon="pencil-outline"
           onPress={item.onEdit}
           trailing={
             <IconButton

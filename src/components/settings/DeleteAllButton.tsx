@@ -39,7 +39,7 @@ export function DeleteAllButton(): ReactElement {
       {step === 'first' && (
         <ConfirmSheet
           title="Delete all data?"
-          message="This removes every attack, photo, daily score, medication, report and setting from this phone. Your watch is cleared the next time it syncs. Files you have already shared stay where you sent them."
+          message="This removes your whole diary, photos, reports and settings from this phone, and clears your watch when it next syncs. Files you've shared aren't affected."
           confirmLabel="Continue"
           onConfirm={() => setStep('final')}
           onCancel={closeSheet}

@@ -47,7 +47,6 @@ export function TriggerSheet({ rename, onSaved, onClose }: TriggerSheetProps): R
     >
       <TextField
         label="Trigger name"
-        placeholder="Freezer aisle"
         defaultValue={initialLabel}
         errorMessage={errorMessage}
         returnKeyType="done"

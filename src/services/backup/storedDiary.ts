@@ -1,0 +1,27 @@
+import { findFirstEntryDay } from '../../data/attackQueries';
+import { listAttacksById, listPhotoIds } from '../../data/backupQueries';
+import { listCheckIns } from '../../data/checkIns';
+import type { Sql } from '../../data/database';
+import { listMedications } from '../../data/medications';
+import { listTriggers } from '../../data/triggers';
+import type { Attack } from '../../domain/attack';
+import { ALL_DAYS, type BackupDiary } from '../../domain/backup/backupDiary';
+import type { StoredDiary } from '../../domain/backup/mergePlan';
+import { visitBatches } from './progress';
+
+/** Loads the rows that a merge of `backup` is compared with. */
+export async function loadStoredDiary(sql: Sql, backup: BackupDiary): Promise<StoredDiary> {
+  const attacksById = new Map<string, Attack>();
+  const attackIds = backup.attacks.map((attack) => attack.id);
+  await visitBatches(attackIds, async (batch) => {
+    for (const attack of await listAttacksById(sql, batch)) attacksById.set(attack.id, attack);
+  });
+  return {
+    isEmpty: (await findFirstEntryDay(sql)) === null,
+    triggers: await listTriggers(sql),
+    medications: await listMedications(sql),
+    checkIns: await listCheckIns(sql, ALL_DAYS),
+    attacksById,
+    photoIds: new Set(await listPhotoIds(sql)),
+  };
+}

@@ -63,7 +63,7 @@ CREATE TABLE relief_entries (
   outcome TEXT NOT NULL CHECK (outcome IN ('helped', 'no_help', 'unsure')),
   PRIMARY KEY (attack_id, measure)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX relief_entries_by_measure ON relief_entries (measure, outcome, local_day);
+CREATE INDEX relief_entries_by_measure ON relief_entries (measure, outcome, local_day, position);
 
 CREATE TABLE attack_triggers (
   attack_id TEXT NOT NULL REFERENCES attacks (id) ON DELETE CASCADE,
@@ -72,7 +72,7 @@ CREATE TABLE attack_triggers (
   trigger_id TEXT NOT NULL REFERENCES triggers (id),
   PRIMARY KEY (attack_id, trigger_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX attack_triggers_by_trigger ON attack_triggers (trigger_id, local_day);
+CREATE INDEX attack_triggers_by_trigger ON attack_triggers (trigger_id, local_day, position);
 
 CREATE TABLE attack_medications (
   attack_id TEXT NOT NULL REFERENCES attacks (id) ON DELETE CASCADE,
@@ -81,7 +81,7 @@ CREATE TABLE attack_medications (
   medication_id TEXT NOT NULL REFERENCES medications (id),
   PRIMARY KEY (attack_id, medication_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX attack_medications_by_medication ON attack_medications (medication_id, local_day);
+CREATE INDEX attack_medications_by_medication ON attack_medications (medication_id, local_day, position);
 
 CREATE TABLE photos (
   attack_id TEXT NOT NULL REFERENCES attacks (id) ON DELETE CASCADE,

@@ -1,0 +1,85 @@
+import type { MedicationMark } from '../insights/insights';
+import type { Period, Timeline } from '../insights/periods';
+import { formatMedication } from '../medication';
+import { countDays, DAYS_PER_WEEK } from '../time/calendar';
+import type { DateFormatter } from '../time/dateFormatter';
+import { createAxisLabels, createPlot, getColumnX, type Plot } from './axes';
+import { createMedicationFlags, getFlagHeight } from './medicationFlags';
+import type { Chart, ChartSize, ChartTarget, Shape } from './shapes';
+
+export interface TimelineChartOptions extends ChartSize {
+  dateFormatter: DateFormatter;
+}
+
+interface TimelineSeries<Item extends Period> {
+  timeline: Timeline<Item>;
+  marks: readonly MedicationMark[];
+  ticks: readonly number[];
+  summary: string;
+  notes: string[];
+  getValue: (period: Item) => number | null;
+  describeValue: (period: Item) => string;
+  createShapes: (plot: Plot) => Shape[];
+}
+
+/** "day", "week" or "4 weeks" */
+export function formatPeriodLength({ periodDayCount }: Timeline): string {
+  if (periodDayCount === 1) return 'day';
+  return periodDayCount === DAYS_PER_WEEK ? 'week' : `${periodDayCount / DAYS_PER_WEEK} weeks`;
+}
+
+function describeMark(mark: MedicationMark, index: number, { formatDay }: DateFormatter): string {
+  const verb = mark.kind === 'start' ? 'started' : 'stopped';
+  const date = formatDay(mark.day, 'dayMonthYear');
+  return `${index + 1} · ${formatMedication(mark.medication)} ${verb} ${date}`;
+}
+
+/** Adds the axes, medication marks and tap targets that all charts over time share. */
+export function buildTimelineChart<Item extends Period>(
+  series: TimelineSeries<Item>,
+  { dateFormatter, ...size }: TimelineChartOptions,
+): Chart {
+  const { originDay, periodDayCount, periods } = series.timeline;
+  const marks = series.marks.filter(({ day }) =>
+    periods.some(({ range }) => range.startDay <= day && day <= range.endDay),
+  );
+  const plot = createPlot(size, series.ticks, marks.length > 0 ? getFlagHeight(size) : 0);
+  const markPositions = marks.map(({ day }) =>
+    getColumnX(plot, day - originDay, periods.length * periodDayCount),
+  );
+
+  const dateStyle = periodDayCount > DAYS_PER_WEEK ? 'shortMonthYear' : 'dayMonth';
+  const labels = periods.map(({ range }, index) => ({
+    x: getColumnX(plot, index, periods.length),
+    text: dateFormatter.formatDay(range.startDay, dateStyle),
+  }));
+
+  const targets = periods.flatMap((period, index): ChartTarget[] => {
+    const value = series.getValue(period);
+    if (value === null) return [];
+    const dates =
+      countDays(period.range) > 1 && periodDayCount === DAYS_PER_WEEK
+        ? `${dateFormatter.formatDay(period.range.startDay, 'dayMonth')} to ${dateFormatter.formatDay(period.range.endDay, 'dayMonth')}`
+        : dateFormatter.formatRange(period.range);
+    const x = getColumnX(plot, index, periods.length);
+    return [{ x, y: plot.getY(value), description: `${dates}: ${series.describeValue(period)}` }];
+  });
+
+  return {
+    width: size.width,
+    height: size.height,
+    shapes: [
+      ...plot.shapes,
+      ...createAxisLabels(plot, labels),
+      ...series.createShapes(plot),
+      ...createMedicationFlags(plot, markPositions),
+    ],
+    summary: series.summary,
+    notes: [
+      ...series.notes,
+      ...marks.map((mark, index) => describeMark(mark, index, dateFormatter)),
+    ],
+    targets,
+    selectionAxis: 'x',
+  };
+}

@@ -1,3 +1,54 @@
-export function LocationCaptureRow(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { PERMISSION_DENIED_MESSAGE, PERMISSION_RATIONALE } from '../../domain/temperatureGuidance';
+import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
+import { useUpdateSettings } from '../../hooks/useSettings';
+import { InlineMessage } from '../common/InlineMessage';
+import { ListRow } from '../common/ListRow';
+import { SwitchRow } from '../common/SwitchRow';
+import { SystemSettingsButton } from '../common/SystemSettingsButton';
+import { AllowLocationButton } from './AllowLocationButton';
+
+const ROW_PROPS = { icon: 'thermometer-outline', title: 'Automatic temperature' } as const;
+
+export function LocationCaptureRow(): ReactElement {
+  const { availability, permissionAction } = useCaptureAvailability();
+  const updateSettings = useUpdateSettings();
+
+  if (availability === 'unavailable') {
+    return (
+      <ListRow
+        {...ROW_PROPS}
+        description="Not available in this version. You can set the temperature yourself on any attack."
+      />
+    );
+  }
+
+  return (
+    <>
+      <SwitchRow
+        {...ROW_PROPS}
+        description={PERMISSION_RATIONALE}
+        isOn={availability !== 'off'}
+        onChange={(locationOn) => updateSettings({ locationOn })}
+      />
+      {availability === 'undetermined' && (
+        <View style={styles.permission}>
+          <AllowLocationButton action={permissionAction} />
+        </View>
+      )}
+      {availability === 'denied' && (
+        <View style={styles.permission}>
+          <InlineMessage message={PERMISSION_DENIED_MESSAGE} />
+          <SystemSettingsButton />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  permission: { gap: SPACING.md, paddingBottom: SPACING.lg },
+});

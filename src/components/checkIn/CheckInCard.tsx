@@ -1,3 +1,90 @@
-export function CheckInCard(): null {
-  return null;
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import type { EpochDay } from '../../domain/time/calendar';
+import { useAction } from '../../hooks/useAction';
+import { useCheckInAnswer } from '../../hooks/useCheckInAnswer';
+import { useCheckInDay } from '../../hooks/useCheckInDay';
+import { useToday } from '../../hooks/useEnvironment';
+import { useServices } from '../../hooks/useServices';
+import { type CheckInAnswer, dismissCheckIn } from '../../services/checkIns';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { CheckInFields, formatCheckInQuestion, SORE_LABEL } from './CheckInFields';
+import { SavedScoreRow } from './SavedScoreRow';
+
+/** The Diary's evening question. */
+export function CheckInCard(): ReactElement | null {
+  const day = useCheckInDay();
+  return day === null ? null : <DueCheckInCard key={day} day={day} />;
 }
+
+function DueCheckInCard({ day }: { day: EpochDay }): ReactElement | null {
+  const services = useServices();
+  const today = useToday();
+  const { query, updateAnswer } = useCheckInAnswer(day);
+  const dismissAction = useAction(() => dismissCheckIn(services, day), "Couldn't hide the card.");
+  // A new answer keeps the card open, or a correcting tap would land on the list below it.
+  const [isEditing, setIsEditing] = useState(false);
+  useFocusEffect(useCallback(() => () => setIsEditing(false), []));
+
+  const answer = query.data;
+  if (!answer) return null;
+
+  function changeAnswer(changes: Partial<CheckInAnswer>): void {
+    setIsEditing(true);
+    updateAnswer(changes);
+  }
+
+  const dismissButton = (
+    <View style={styles.dismissButton}>
+      <IconButton
+        label="Hide daily score until tomorrow"
+        icon="close"
+        color="textSecondary"
+        onPress={dismissAction.run}
+      />
+    </View>
+  );
+
+  if (answer.score !== null && !isEditing) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="checkmark-circle"
+          title={`Daily score: ${answer.score}`}
+          description={answer.hasSore ? `${SORE_LABEL} · Tap to change` : 'Tap to change'}
+          onPress={() => setIsEditing(true)}
+          trailing={dismissButton}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Card style={answer.score === null && !answer.hasSore && styles.unansweredCard}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="cardTitle" style={styles.question}>
+          {formatCheckInQuestion(day, today)}
+        </AppText>
+        {dismissButton}
+      </View>
+      <CheckInFields answer={answer} onChange={changeAnswer} />
+      {answer.score !== null && (
+        <SavedScoreRow buttonLabel="Done" onPress={() => setIsEditing(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  unansweredCard: { paddingBottom: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  question: { flex: 1 },
+  dismissButton: { marginRight: -SPACING.md },
+});

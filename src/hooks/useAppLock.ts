@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { AppLock } from '../stores/appLock';
+
+export const AppLockContext = createContext<AppLock | null>(null);
+
+export function useAppLock(): AppLock {
+  const appLock = useContext(AppLockContext);
+  if (!appLock) throw new Error('useAppLock requires an AppLockContext provider');
+  return appLock;
+}

@@ -1,4 +1,5 @@
 import { listDraftPhotoPaths } from './attacks/drafts';
+import { recoverPendingPhotos } from './attacks/photos';
 import { eraseResidualData } from './deleteAllData';
 import type { AppDependencies, Services } from './dependencies';
 import { openDiary } from './openDiary';
@@ -6,6 +7,7 @@ import { trackSystemUi } from './systemUi';
 
 /** Completes the clean-up of operations that the previous launch left unfinished. */
 async function recoverInterruptedWork(services: Services): Promise<void> {
+  await recoverPendingPhotos(services).catch(services.logError);
   await eraseResidualData(services, await services.database.read(listDraftPhotoPaths));
 }
 

@@ -5,8 +5,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH if it is set, and otherwise the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath: string | undefined =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
       directories.map((directory) => path.join(directory, name)),

@@ -14,6 +14,7 @@ import { IncompleteFilter } from '../../src/components/diary/IncompleteFilter';
 import { WeekCard } from '../../src/components/diary/WeekCard';
 import { AttackNowButton } from '../../src/components/quickLog/AttackNowButton';
 import { InProgressCard } from '../../src/components/quickLog/InProgressCard';
+import { LocationOfferCard } from '../../src/components/temperature/LocationOfferCard';
 import { useDiary } from '../../src/hooks/useDiary';
 import { useInProgressAttack } from '../../src/hooks/useInProgressAttack';
 
@@ -51,6 +52,8 @@ export function DiaryScreen(): ReactElement {
 
   const { entries, overview, incompleteOnly } = query.data;
   const isTimerRunning = inProgressAttack !== null && !inProgressAttack.isExpired;
+  // The button stays at first, so that a double tap does not land on "Log attack".
+  const isAttackNowShown = !isTimerRunning || inProgressAttack.isJustLogged;
   return (
     <Screen isTab isScrollable={false}>
       <DiaryList
@@ -64,6 +67,7 @@ export function DiaryScreen(): ReactElement {
             {!isTimerRunning && (
               <>
                 <WeekCard overview={overview} />
+                <LocationOfferCard />
                 <CheckInCard />
                 <BackupReminderCard />
               </>
@@ -79,7 +83,7 @@ export function DiaryScreen(): ReactElement {
         }
       />
       <FloatingActions onHeightChange={setActionsHeight}>
-        {!isTimerRunning && <AttackNowButton />}
+        {isAttackNowShown && <AttackNowButton />}
         {logButton}
       </FloatingActions>
     </Screen>

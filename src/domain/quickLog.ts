@@ -58,10 +58,10 @@ export function getRewarmBand(elapsedMs: number): RewarmBand {
   return findBandUnderOneHour(elapsedMs) ?? 'over_60_min';
 }
 
-/** "Just now", "9 min", "1 h", "1 h 12 min" */
+/** "Just now", "9 min", "1 h", "1 h 12 min". A no-break space keeps each unit with its number. */
 export function formatElapsedTime(elapsedMs: number): string {
   const hours = Math.floor(elapsedMs / HOUR_MS);
   const minutes = Math.floor((elapsedMs % HOUR_MS) / MINUTE_MS);
-  const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`];
+  const parts = [hours > 0 && `${hours}\u00a0h`, minutes > 0 && `${minutes}\u00a0min`];
   return parts.filter(Boolean).join(' ') || 'Just now';
 }

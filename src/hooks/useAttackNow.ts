@@ -23,14 +23,14 @@ export function useAttackNow(onLogged?: () => void): Action<[]> {
 
   return useAction(async () => {
     const result = await recordAttackNow(services);
-    const time = formatTime(result.attack.startedAt);
     if (result.isDuplicate) {
+      const time = formatTime(result.attack.startedAt);
       showToast({ tone: 'info', message: `Already logged at ${time}` });
     } else {
       trackEvent('action:quick_log');
       showToast({
         tone: 'success',
-        message: `Attack logged at ${time}`,
+        message: 'Attack logged',
         action: { label: 'Undo', onPress: () => undoAction.run(result) },
       });
     }

@@ -17,9 +17,9 @@ test.each([
 
 test.each([
   [0.9, 'Just now'],
-  [9.9, '9 min'],
-  [60, '1 h'],
-  [72, '1 h 12 min'],
+  [9.9, '9\u00a0min'],
+  [60, '1\u00a0h'],
+  [72, '1\u00a0h 12\u00a0min'],
 ])('formats %d minutes as "%s"', (minutes, expectedText) => {
   expect(formatElapsedTime(minutes * MINUTE_MS)).toBe(expectedText);
 });

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { findAttack } from '../../src/data/attackQueries';
-import { upsertAttacks } from '../../src/data/attackWrites';
-import type { Attack } from '../../src/domain/attack';
+import { type Answers, createEditDraft, updateDraft } from '../../src/domain/logging/draft';
+import { saveAttack } from '../../src/services/attacks/saveAttack';
 import type { Services } from '../../src/services/dependencies';
 import { startWatchSync } from '../../src/services/watch/startWatchSync';
 import { createTestServices, type DeviceOptions, type TestDevice } from '../support/device';
@@ -47,10 +47,7 @@ export async function startSyncedPhone(options?: DeviceOptions) {
   return { device, services, stopSync };
 }
 
-/** Stores `changes` as the form does. */
-export function editAttack(services: Services, attackId: string, changes: Partial<Attack>) {
-  return services.database.write(async (sql) => {
-    const attack = await findAttack(sql, attackId);
-    await upsertAttacks(sql, [{ ...attack, ...changes, watchRevision: null }]);
-  });
+export async function editAttack(services: Services, attackId: string, changes: Partial<Answers>) {
+  const attack = await services.database.read((sql) => findAttack(sql, attackId));
+  await saveAttack(services, updateDraft(createEditDraft(attack), changes));
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT, SPACING } from '../../constants/layout';
+import type { DurationBand } from '../../domain/attack';
 import { BAND_LABELS } from '../../domain/labels';
 import { type AttackTimer, formatElapsedTime, getElapsedMs } from '../../domain/quickLog';
 import { useDateFormatter, useNow } from '../../hooks/useEnvironment';
@@ -10,7 +11,6 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Grid } from '../common/Grid';
 import { Icon } from '../common/Icon';
-import { InlineMessage } from '../common/InlineMessage';
 import { TimerHeader } from './TimerHeader';
 
 const CAPTIONS = { attack: 'Attack started at', rewarming: 'Warming up since' };
@@ -32,30 +32,52 @@ export function RunningTimer({ timer }: { timer: AttackTimer }): ReactElement {
           <AppText variant="figure">{formatElapsedTime(elapsedMs)}</AppText>
         </View>
       </TimerHeader>
-      <Grid columnCount={2}>
-        {/* The duration replaces "It's over", so that a double tap does not end the rewarming. */}
-        {durationBand === null ? (
-          <Button label="It's over" onPress={stopTimer} />
-        ) : (
-          <View style={styles.duration}>
-            <InlineMessage tone="success" message={`Lasted ${BAND_LABELS[durationBand]}`} />
-          </View>
-        )}
-        <Button variant="secondary" label="Add details" onPress={openForm} />
-        {timer.phase === 'rewarming' && <Button label="Warm again" onPress={stopTimer} />}
+      <View style={styles.buttons}>
+        <Grid columnCount={2}>
+          {/* The duration replaces "It's over", so that a double tap does not end the rewarming. */}
+          {durationBand === null ? (
+            <Button label="It's over" onPress={stopTimer} />
+          ) : (
+            <SavedDuration band={durationBand} />
+          )}
+          <Button variant="secondary" label="Add details" onPress={openForm} />
+        </Grid>
         {timer.phase === 'rewarming' && (
-          <Button
-            variant="secondary"
-            label={BAND_LABELS.still_cold}
-            onPress={() => chooseBand({ rewarmBand: 'still_cold' })}
-          />
+          <Grid columnCount={2}>
+            <Button label="Warm again" onPress={stopTimer} />
+            <Button
+              variant="secondary"
+              label={BAND_LABELS.still_cold}
+              onPress={() => chooseBand({ rewarmBand: 'still_cold' })}
+            />
+          </Grid>
         )}
-      </Grid>
+      </View>
     </>
+  );
+}
+
+function SavedDuration({ band }: { band: DurationBand }): ReactElement {
+  return (
+    <View accessible style={styles.duration}>
+      <Icon name="checkmark-circle" size="lg" color="positive" />
+      <View>
+        <AppText variant="caption" color="textSecondary">
+          Lasted
+        </AppText>
+        <AppText variant="controlStrong">{BAND_LABELS[band]}</AppText>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   elapsed: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  duration: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
+  buttons: { gap: SPACING.sm },
+  duration: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

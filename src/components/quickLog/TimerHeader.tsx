@@ -14,8 +14,8 @@ interface TimerHeaderProps {
 export function TimerHeader({ caption, children, onDismiss }: TimerHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View accessible style={styles.text}>
-        <AppText variant="small" color="textSecondary">
+      <View accessible>
+        <AppText variant="small" color="textSecondary" style={styles.caption}>
           {caption}
         </AppText>
         {children}
@@ -28,7 +28,13 @@ export function TimerHeader({ caption, children, onDismiss }: TimerHeaderProps):
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start' },
-  text: { flex: 1 },
-  dismiss: { marginTop: -SPACING.md, marginRight: -SPACING.md },
+  // The header extends into the card's padding, so that it contains the whole dismiss button.
+  header: {
+    marginTop: -SPACING.md,
+    marginRight: -SPACING.md,
+    paddingTop: SPACING.md,
+    paddingRight: SPACING.md,
+  },
+  caption: { marginRight: SPACING.xxl, marginBottom: SPACING.xs },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
 });

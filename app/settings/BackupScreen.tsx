@@ -1,3 +1,85 @@
-export function BackupScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { BackupOverview } from '../../src/components/backup/BackupOverview';
+import { BackupResult } from '../../src/components/backup/BackupResult';
+import { JobProgressScreen } from '../../src/components/backup/JobProgressScreen';
+import { Button } from '../../src/components/common/Button';
+import { InlineMessage } from '../../src/components/common/InlineMessage';
+import { ListRow } from '../../src/components/common/ListRow';
+import { NavigationBar } from '../../src/components/common/NavigationBar';
+import { QueryView } from '../../src/components/common/QueryView';
+import { RowGroup } from '../../src/components/common/RowGroup';
+import { Screen } from '../../src/components/common/Screen';
+import { useBackup } from '../../src/hooks/useBackup';
+import { useQuery } from '../../src/hooks/useQuery';
+import { loadBackupStatus } from '../../src/services/backup/backupStatus';
+import type { ScreenProps } from '../routes';
+
+const TITLE = 'Backup';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
+  const statusQuery = useQuery(loadBackupStatus);
+  const { job, backup, createAction, shareAction } = useBackup();
+  const header = <NavigationBar title={TITLE} />;
+
+  if (job.progress) {
+    return (
+      <JobProgressScreen
+        screenTitle={TITLE}
+        title="Creating your backup"
+        verb="Adding"
+        progress={job.progress}
+        onCancel={job.cancel}
+      />
+    );
+  }
+
+  if (backup) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <>
+            <Button
+              label="Save or share"
+              icon="share-outline"
+              isBusy={shareAction.isRunning}
+              onPress={() => shareAction.run(backup)}
+            />
+            <Button label="Done" variant="plain" onPress={() => navigation.goBack()} />
+          </>
+        }
+      >
+        <BackupResult summary={backup} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {job.errorMessage !== null && <InlineMessage tone="error" message={job.errorMessage} />}
+          <Button label="Create backup" icon="archive-outline" onPress={createAction.run} />
+        </>
+      }
+    >
+      <QueryView query={statusQuery} subject="your diary" skeletonHeights={[176, 264, 72]}>
+        {(status) => (
+          <>
+            <BackupOverview status={status} />
+            <RowGroup>
+              <ListRow
+                icon="download-outline"
+                title="Restore from a backup"
+                description="Adds to your diary and deletes nothing"
+                onPress={() => navigation.navigate('Restore')}
+              />
+            </RowGroup>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

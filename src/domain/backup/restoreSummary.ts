@@ -11,7 +11,6 @@ export interface BackupContents {
   attackCount: number;
   photoCount: number;
   checkInCount: number;
-  medicationCount: number;
 }
 
 /** What a restore will change, or has changed. */
@@ -43,7 +42,6 @@ export function summarizeContents(diary: BackupDiary, photoCount: number): Backu
     attackCount: diary.attacks.length,
     photoCount,
     checkInCount: diary.checkIns.length,
-    medicationCount: diary.medications.length,
   };
 }
 

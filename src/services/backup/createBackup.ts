@@ -1,0 +1,57 @@
+import { lastBackupTimeState } from '../../data/backupQueries';
+import { formatIsoDate } from '../../domain/time/calendar';
+import { getLocalDay, type ZonedTime } from '../../domain/time/zonedTime';
+import { getCurrentTime } from '../currentTime';
+import type { Services } from '../dependencies';
+import { BACKUP_DIRECTORY } from '../ports/files';
+import {
+  deleteUnreferencedFiles,
+  discardFiles,
+  stageFiles,
+  type StoredFileServices,
+} from '../storedFiles';
+import { runAndClose } from './byteStreams';
+import type { ProgressListener } from './progress';
+import { type BackupSummary, writeBackup } from './writeBackup';
+
+export interface CreatedBackup extends BackupSummary {
+  filePath: string;
+  createdAt: ZonedTime;
+}
+
+/**
+ * Android reads a shared file after the share sheet's promise resolves, so the zip stays staged
+ * until the next launch or the next backup deletes it.
+ */
+export async function createBackup(
+  services: StoredFileServices & Pick<Services, 'clock'>,
+  onProgress?: ProgressListener,
+): Promise<CreatedBackup> {
+  const createdAt = getCurrentTime(services.clock);
+  const date = formatIsoDate(getLocalDay(createdAt));
+  const filePath = `${BACKUP_DIRECTORY}/mitten-backup-${date}.zip`;
+
+  await deleteUnreferencedFiles(services, (path) => path.startsWith(`${BACKUP_DIRECTORY}/`));
+  await stageFiles(services, [filePath]);
+  try {
+    const summary = await runAndClose(await services.files.openWriter(filePath), (writer) =>
+      writeBackup(services, writer, createdAt.epochMs, onProgress),
+    );
+    return { ...summary, filePath, createdAt };
+  } catch (error) {
+    await discardFiles(services, [filePath]);
+    throw error;
+  }
+}
+
+/** A backup counts as the last one only once the share sheet has offered it. */
+export async function shareBackup(
+  services: Pick<Services, 'database' | 'fileExchange' | 'logError'>,
+  backup: CreatedBackup,
+): Promise<void> {
+  await services.fileExchange.shareFile(backup.filePath, 'zip');
+  // The file is shared by now, so a failure to record the date is not a failure of the backup.
+  await services.database
+    .write((sql) => lastBackupTimeState.setValue(sql, backup.createdAt))
+    .catch(services.logError);
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import type { CalendarMonth, DayStatus } from '../../domain/insights/calendarMonth';
+import { sumBy } from '../../domain/insights/statistics';
+import { formatCount } from '../../domain/text';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useDateFormatter } from '../../hooks/useEnvironment';
+import { useSetting } from '../../hooks/useSettings';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { QueryView } from '../common/QueryView';
+import { DayStatusMark } from './DayStatusMark';
+import { MonthGrid } from './MonthGrid';
+
+const SKELETON_HEIGHTS = [420];
+
+const LEGEND: readonly { status: DayStatus; label: string }[] = [
+  { status: 'has_attacks', label: 'Attacks' },
+  { status: 'attack_free', label: 'Attack-free' },
+  { status: 'not_logged', label: 'Not logged' },
+];
+
+function describeMonth({ days }: CalendarMonth): string {
+  const attackDays = days.filter(({ status }) => status === 'has_attacks');
+  if (attackDays.length === 0) return 'No attacks logged';
+  const attackCount = sumBy(attackDays, (day) => day.attackCount);
+  return `${formatCount(attackCount, 'attack')} on ${formatCount(attackDays.length, 'day')}`;
+}
+
+function Legend({ month }: { month: CalendarMonth }): ReactElement {
+  const canBeAttackFree =
+    useSetting('dailyScoreOn') || month.days.some(({ status }) => status === 'attack_free');
+  return (
+    <View style={styles.legend}>
+      {LEGEND.filter(({ status }) => status !== 'attack_free' || canBeAttackFree).map(
+        ({ status, label }) => (
+          <View key={status} style={styles.legendItem}>
+            <DayStatusMark status={status} attackCount={2} />
+            <AppText variant="caption" color="textSecondary">
+              {label}
+            </AppText>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+/** A month of the diary. It does not follow the range picker. */
+export function CalendarCard(): ReactElement {
+  const { query, monthOffset, setMonthOffset } = useCalendar();
+  const { formatDay } = useDateFormatter();
+  return (
+    <QueryView query={query} subject="the calendar" skeletonHeights={SKELETON_HEIGHTS}>
+      {(month) => (
+        <Card>
+          <View style={styles.header}>
+            <View aria-live="polite" style={styles.titles}>
+              <AppText role="heading" variant="cardTitle">
+                {formatDay(month.range.startDay, 'monthYear')}
+              </AppText>
+              <AppText variant="small" color="textSecondary">
+                {describeMonth(month)}
+              </AppText>
+            </View>
+            <View style={styles.buttons}>
+              <IconButton
+                label="Previous month"
+                icon="chevron-back"
+                isFilled
+                onPress={() => setMonthOffset(monthOffset - 1)}
+              />
+              <IconButton
+                label="Next month"
+                icon="chevron-forward"
+                isFilled
+                isDisabled={monthOffset === 0}
+                onPress={() => setMonthOffset(monthOffset + 1)}
+              />
+            </View>
+          </View>
+          <MonthGrid month={month} />
+          <Legend month={month} />
+          {monthOffset < -1 && (
+            <Button label="Back to this month" variant="plain" onPress={() => setMonthOffset(0)} />
+          )}
+        </Card>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons wrap above the titles, so that a longer month name never moves them.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,101 @@
+import type { DurationBand, RewarmBand } from '../attack';
+import { BAND_LABELS, RELIEF_MEASURE_LABELS } from '../labels';
+import { formatCount, formatDecimal } from '../text';
+import { countDays } from '../time/calendar';
+import type { DateFormatter } from '../time/dateFormatter';
+import { formatZone } from '../zoneSummary';
+import { MIN_CORRELATION_SAMPLE_COUNT } from './correlation';
+import { formatTimeBlock } from './figures';
+import type {
+  AttackRate,
+  Insights,
+  MedicationComparison,
+  TemperatureInsights,
+  UnavailableComparison,
+} from './insights';
+import { MIN_COMPARISON_DAY_COUNT } from './medicationPeriods';
+import { type Distribution, getMaxCount, listModes } from './statistics';
+
+// A finding describes the diary. It never advises, and never names a cause.
+
+const MAX_NAMED_TIE_COUNT = 3;
+
+/** "a", "a and b", "a, b and c" */
+function joinNames(names: readonly string[]): string {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
+function describeModes<Value>(
+  { counts }: Pick<Distribution<Value>, 'counts'>,
+  prefix: string,
+  pluralNoun: string,
+  getName: (value: Value) => string,
+): string {
+  const modes = listModes(counts);
+  const attacks = formatCount(getMaxCount(counts), 'attack') + (modes.length > 1 ? ' each' : '');
+  return modes.length > MAX_NAMED_TIE_COUNT
+    ? `${modes.length} ${pluralNoun} came up equally often: ${attacks}.`
+    : `${prefix} ${joinNames(modes.map(getName))}: ${attacks}.`;
+}
+
+/** Compares the figures as they are displayed, so that 5.0 is never "up from 5.0". */
+export function describeRateChange(rate: AttackRate, previousRate: AttackRate): string {
+  const current = formatDecimal(rate.attacksPerWeek, 1);
+  const previous = formatDecimal(previousRate.attacksPerWeek, 1);
+  const period = `the ${formatCount(countDays(previousRate.range), 'day')} before`;
+  if (current === previous) return `The same as in ${period}`;
+  return `${Number(current) > Number(previous) ? 'Up' : 'Down'} from ${previous} in ${period}`;
+}
+
+export function describeBands(bands: Distribution<DurationBand | RewarmBand>): string {
+  return describeModes(bands, 'Most often', 'answers', (band) => BAND_LABELS[band].toLowerCase());
+}
+
+export function describeZones(zones: Insights['zones']): string {
+  return describeModes(zones, 'Most often your', 'areas', (zone) => formatZone(zone).toLowerCase());
+}
+
+export function describeTimeOfDay(blocks: Insights['timeOfDay'], formatter: DateFormatter): string {
+  return describeModes(blocks, 'Most often from', 'times of day', (startMinute) =>
+    formatTimeBlock(startMinute, formatter),
+  );
+}
+
+export function describeTriggers(triggers: Insights['triggers']): string {
+  return describeModes(triggers, 'Noted most often was', 'triggers', ({ label }) => `“${label}”`);
+}
+
+/** Ranks by the times a measure helped, since 1 success in 1 use would lead by rate. */
+export function describeRelief({ results }: Insights['relief']): string {
+  const counts = results.map(({ measure, helpedCount }) => ({
+    value: measure,
+    count: helpedCount,
+  }));
+  if (getMaxCount(counts) === 0) return 'Nothing has been marked as helping yet.';
+  return describeModes({ counts }, 'What helped most often was', 'things', (measure) =>
+    RELIEF_MEASURE_LABELS[measure].toLowerCase(),
+  );
+}
+
+export function describeCorrelation({ correlation, sampleCount }: TemperatureInsights): string {
+  if (sampleCount < MIN_CORRELATION_SAMPLE_COUNT) {
+    return `Looking for a link takes ${MIN_CORRELATION_SAMPLE_COUNT} attacks that have both a temperature and a severity.`;
+  }
+  if (!correlation) return 'Looking for a link takes different temperatures and severities.';
+  if (!correlation.isSignificant) return 'These attacks show no clear link with temperature.';
+  return `Your attacks tended to be worse when it was ${correlation.r < 0 ? 'colder' : 'warmer'}.`;
+}
+
+export function describeComparison({ before, after }: MedicationComparison): string {
+  const days = formatCount(countDays(before.range), 'day');
+  const [beforeRate, afterRate] = [before, after].map((window) =>
+    formatDecimal(window.attacksPerWeek, 1),
+  );
+  return `${beforeRate} attacks a week in the ${days} before you started it, and ${afterRate} in the ${days} after.`;
+}
+
+export const UNAVAILABLE_COMPARISON_MESSAGES: Record<UnavailableComparison['reason'], string> = {
+  too_few_days_before: `A comparison needs ${MIN_COMPARISON_DAY_COUNT} days of diary before the start date.`,
+  stopped_early: `A comparison needs ${MIN_COMPARISON_DAY_COUNT} days between the start and stop dates.`,
+  too_few_days_after: `A comparison will appear once you have taken it for ${MIN_COMPARISON_DAY_COUNT} days.`,
+};

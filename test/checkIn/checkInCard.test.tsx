@@ -64,7 +64,7 @@ test('keeps a sore without a score across a restart', async () => {
   await restartApp(device);
 
   expect(await screen.findByRole('checkbox', { name: SORE_CHECKBOX })).toBeChecked();
-  expect(screen.getByText('Now pick a score to finish.')).toBeOnTheScreen();
+  expect(screen.getByText('Now pick a score')).toBeOnTheScreen();
 });
 
 test('stores the last of several taps that precede the first commit', async () => {
@@ -102,10 +102,23 @@ test('collapses to a summary when the Diary loses focus', async () => {
 test('corrects an answer from the summary', async () => {
   const device = await renderEvening({ checkIns: [buildCheckIn('2026-01-18', { hasSore: true })] });
 
-  await pressButton(/^Daily score: 3, Sore on a finger or toe/);
+  await pressButton(/^Daily score: 3, Change, Sore on a finger or toe/);
   await selectScore(8);
 
   expect(await listStoredCheckIns(device)).toMatchObject([{ score: 8, hasSore: true }]);
+});
+
+test('shows an answer that was changed from the calendar', async () => {
+  await renderEvening();
+  await selectScore(4);
+
+  await openTab('Insights');
+  await pressButton(/^Today, Sunday/);
+  await selectScore(7);
+  await pressButton('Back');
+  await openTab('Diary');
+
+  expect(screen.getByRole('button', { name: /^Daily score: 7/ })).toBeOnTheScreen();
 });
 
 test('stays dismissed after a restart, and stores no answer', async () => {

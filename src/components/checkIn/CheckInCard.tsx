@@ -16,7 +16,6 @@ import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { CheckInFields, formatCheckInQuestion, SORE_LABEL } from './CheckInFields';
-import { SavedScoreRow } from './SavedScoreRow';
 
 /** The Diary's evening question. */
 export function CheckInCard(): ReactElement | null {
@@ -58,7 +57,8 @@ function DueCheckInCard({ day }: { day: EpochDay }): ReactElement | null {
         <ListRow
           icon="checkmark-circle"
           title={`Daily score: ${answer.score}`}
-          description={answer.hasSore ? `${SORE_LABEL} · Tap to change` : 'Tap to change'}
+          value="Change"
+          description={answer.hasSore ? SORE_LABEL : undefined}
           onPress={() => setIsEditing(true)}
           trailing={dismissButton}
         />
@@ -67,23 +67,23 @@ function DueCheckInCard({ day }: { day: EpochDay }): ReactElement | null {
   }
 
   return (
-    <Card style={answer.score === null && !answer.hasSore && styles.unansweredCard}>
+    <Card>
       <View style={styles.header}>
         <AppText role="heading" variant="cardTitle" style={styles.question}>
           {formatCheckInQuestion(day, today)}
         </AppText>
         {dismissButton}
       </View>
-      <CheckInFields answer={answer} onChange={changeAnswer} />
-      {answer.score !== null && (
-        <SavedScoreRow buttonLabel="Done" onPress={() => setIsEditing(false)} />
-      )}
+      <CheckInFields
+        answer={answer}
+        onChange={changeAnswer}
+        action={{ label: 'Done', onPress: () => setIsEditing(false) }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  unansweredCard: { paddingBottom: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   question: { flex: 1 },
   dismissButton: { marginRight: -SPACING.md },

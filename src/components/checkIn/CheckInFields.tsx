@@ -5,67 +5,93 @@ import { SPACING } from '../../constants/layout';
 import type { EpochDay } from '../../domain/time/calendar';
 import type { CheckInAnswer } from '../../services/checkIns';
 import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
-import { InlineMessage } from '../common/InlineMessage';
 import { RatingScale } from '../common/RatingScale';
 import { TapTarget } from '../common/TapTarget';
 
 export const SORE_LABEL = 'Sore on a finger or toe';
+
+/** The height of a Chip, which the row reserves while it has none. */
+const ACTION_ROW_HEIGHT = 52;
 
 export function formatCheckInQuestion(day: EpochDay, today: EpochDay): string {
   const dayText = ['today', 'yesterday'][today - day] ?? 'that day';
   return `How much did Raynaud's get in the way ${dayText}?`;
 }
 
+function SaveStatus({ score, hasSore }: CheckInAnswer): ReactElement | null {
+  if (score !== null) {
+    return (
+      <View style={styles.status}>
+        <Icon name="checkmark-circle" size="sm" color="positive" />
+        <AppText variant="captionStrong" color="positive">
+          Saved
+        </AppText>
+      </View>
+    );
+  }
+  return hasSore ? (
+    <AppText variant="captionStrong" color="textAccent">
+      Now pick a score
+    </AppText>
+  ) : null;
+}
+
 interface CheckInFieldsProps {
   answer: CheckInAnswer;
   onChange: (changes: Partial<CheckInAnswer>) => void;
+  /** A button that appears once there is a score. */
+  action: { label: string; accessibilityLabel?: string; onPress: () => void };
 }
 
-export function CheckInFields({ answer, onChange }: CheckInFieldsProps): ReactElement {
-  const { score, hasSore } = answer;
+/** The status and the action share existing rows, so that an answer moves no target. */
+export function CheckInFields({ answer, onChange, action }: CheckInFieldsProps): ReactElement {
+  const { hasSore } = answer;
   return (
     <View style={styles.fields}>
-      <RatingScale label="Daily score" value={score} onChange={(score) => onChange({ score })} />
-      <View style={styles.scaleEnds}>
+      <RatingScale
+        label="Daily score"
+        value={answer.score}
+        onChange={(score) => onChange({ score })}
+      />
+      <View aria-live="polite" style={styles.row}>
         <AppText variant="caption" color="textSecondary">
-          0 · Not at all
+          0 is not at all, 10 is extremely
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          10 · Extremely
-        </AppText>
+        <SaveStatus {...answer} />
       </View>
-      <TapTarget
-        role="checkbox"
-        label={SORE_LABEL}
-        isSelected={hasSore}
-        onPress={() => onChange({ hasSore: !hasSore })}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={hasSore ? 'checkbox' : 'square-outline'}
-          size="lg"
-          color={hasSore ? 'textAccent' : 'textSecondary'}
-        />
-        <AppText variant="control">{SORE_LABEL}</AppText>
-      </TapTarget>
-      {score === null && hasSore && <InlineMessage message="Now pick a score to finish." />}
+      <View style={[styles.row, styles.actionRow]}>
+        <TapTarget
+          role="checkbox"
+          label={SORE_LABEL}
+          isSelected={hasSore}
+          onPress={() => onChange({ hasSore: !hasSore })}
+          style={styles.checkbox}
+        >
+          <Icon
+            name={hasSore ? 'checkbox' : 'square-outline'}
+            size="lg"
+            color={hasSore ? 'textAccent' : 'textSecondary'}
+          />
+          <AppText variant="control">{SORE_LABEL}</AppText>
+        </TapTarget>
+        {answer.score !== null && <Chip role="button" {...action} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.xs },
-  scaleEnds: {
+  fields: { gap: SPACING.sm },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    columnGap: SPACING.xl,
+    rowGap: SPACING.xs,
   },
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACING.sm,
-  },
+  actionRow: { minHeight: ACTION_ROW_HEIGHT, alignContent: 'center', alignItems: 'center' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  checkbox: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -9,7 +9,6 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { QueryView } from '../common/QueryView';
 import { CheckInFields, formatCheckInQuestion } from './CheckInFields';
-import { SavedScoreRow } from './SavedScoreRow';
 
 const SKELETON_HEIGHTS = [280];
 
@@ -40,13 +39,15 @@ function DayCheckInEditor({ day, today }: { day: EpochDay; today: EpochDay }): R
           <AppText variant="small" color="textSecondary">
             {formatCheckInQuestion(day, today)}
           </AppText>
-          <CheckInFields answer={answer} onChange={changeAnswer} />
-          {hasScore && (
-            <SavedScoreRow
-              buttonLabel="Clear answer"
-              onPress={() => changeAnswer({ score: null, hasSore: false })}
-            />
-          )}
+          <CheckInFields
+            answer={answer}
+            onChange={changeAnswer}
+            action={{
+              label: 'Clear',
+              accessibilityLabel: 'Clear answer',
+              onPress: () => changeAnswer({ score: null, hasSore: false }),
+            }}
+          />
         </Card>
       )}
     </QueryView>

@@ -31,7 +31,7 @@ export function ReminderRows(): ReactElement {
           <SystemSettingsButton />
         </View>
       )}
-      {/* A restored backup can turn the reminder on before the permission was ever requested. */}
+      {/* Android allows another request after a first denial or a revocation. */}
       {isReminderOn && permission === 'undetermined' && (
         <View style={styles.notice}>
           <InlineMessage message="The reminder needs your permission to appear on this phone." />

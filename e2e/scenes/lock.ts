@@ -1,6 +1,7 @@
 import type { AuthenticationResult } from '../../src/services/ports/device';
 import { type AppSetup, setStandIns } from '../harness/preview';
 import type { Scene } from '../harness/scene';
+import { openTab, pressButtons } from '../harness/steps';
 
 function createLockSetup(authentication: AuthenticationResult): AppSetup {
   return { attackCount: 20, settings: { appLockOn: true }, standIns: { authentication } };
@@ -32,7 +33,7 @@ export const scenes: Scene[] = [
     isTransient: true,
     async open(page) {
       await setStandIns(page, { authentication: 'unavailable' });
-      await page.getByRole('button', { name: 'Unlock' }).click();
+      await pressButtons(page, 'Unlock');
       await page.getByRole('alert').waitFor();
     },
   },
@@ -41,7 +42,7 @@ export const scenes: Scene[] = [
     setup: { standIns: { authentication: 'unavailable' } },
     fullHeight: false,
     async open(page) {
-      await page.getByRole('tab', { name: 'Settings' }).click();
+      await openTab(page, 'Settings');
       await page.getByRole('switch', { name: 'App lock' }).click();
       await page.getByRole('dialog', { name: 'Set a passcode first' }).waitFor();
     },

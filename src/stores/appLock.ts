@@ -8,8 +8,7 @@ import type { AppRuntime } from './appRuntime';
 /** How long the app may stay in the background behind system UI before it locks. */
 export const SYSTEM_UI_TIMEOUT_MS = 2 * MINUTE_MS;
 
-const PASSCODE_REMOVED_MESSAGE =
-  'App lock is off, because this phone no longer has a passcode. Set one to turn it back on.';
+const PASSCODE_REMOVED_MESSAGE = 'App lock is off, because this phone has no passcode.';
 
 export interface AppLockState {
   isLocked: boolean;

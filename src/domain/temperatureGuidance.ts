@@ -29,6 +29,8 @@ export interface GuidanceContext {
 
 type GuidanceSubject = Pick<AttackFields, 'startedAt' | 'temperature'>;
 
+export const PERMISSION_OFFER = 'Look it up for you?';
+
 export const PERMISSION_RATIONALE =
   'With your approximate location, Mitten can look up the outdoor temperature for each attack. Nothing about your health is sent.';
 
@@ -62,7 +64,7 @@ function explainMissingReading(
 ): Omit<TemperatureGuidance, 'headline'> {
   const isTooOld = isTooOldToCapture(startedAt, nowMs);
   if (availability === 'off') {
-    return { explanation: 'Automatic temperature is turned off in Settings.', action: null };
+    return { explanation: 'Location capture is turned off in Settings.', action: null };
   }
   if (availability === 'denied' && (temperature.status === 'denied' || !isTooOld)) {
     return { explanation: PERMISSION_DENIED_MESSAGE, action: 'open_settings' };
@@ -114,7 +116,7 @@ export function describePlannedCapture(availability: CaptureAvailability): Tempe
   }
   if (availability === 'undetermined') {
     return {
-      headline: 'Add it automatically?',
+      headline: PERMISSION_OFFER,
       explanation: PERMISSION_RATIONALE,
       action: 'request_permission',
     };

@@ -14,6 +14,12 @@ export interface CaptureAccess {
   permissionAction: Action<[]>;
 }
 
+/** True when a temperature source exists and the location setting is on. */
+export function useIsCaptureEnabled(): boolean {
+  const isLocationOn = useSetting('locationOn');
+  return useServices().temperatureSource !== null && isLocationOn;
+}
+
 /** Reads the permission on focus and on return from the system's settings. */
 export function useCaptureAvailability(): CaptureAccess {
   const services = useServices();

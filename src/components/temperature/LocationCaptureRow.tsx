@@ -11,8 +11,6 @@ import { SwitchRow } from '../common/SwitchRow';
 import { SystemSettingsButton } from '../common/SystemSettingsButton';
 import { AllowLocationButton } from './AllowLocationButton';
 
-const ROW_PROPS = { icon: 'thermometer-outline', title: 'Automatic temperature' } as const;
-
 export function LocationCaptureRow(): ReactElement {
   const { availability, permissionAction } = useCaptureAvailability();
   const updateSettings = useUpdateSettings();
@@ -20,7 +18,8 @@ export function LocationCaptureRow(): ReactElement {
   if (availability === 'unavailable') {
     return (
       <ListRow
-        {...ROW_PROPS}
+        icon="thermometer-outline"
+        title="Automatic temperature"
         description="Not available in this version. You can set the temperature yourself on any attack."
       />
     );
@@ -29,7 +28,8 @@ export function LocationCaptureRow(): ReactElement {
   return (
     <>
       <SwitchRow
-        {...ROW_PROPS}
+        icon="thermometer-outline"
+        title="Location capture"
         description={PERMISSION_RATIONALE}
         isOn={availability !== 'off'}
         onChange={(locationOn) => updateSettings({ locationOn })}

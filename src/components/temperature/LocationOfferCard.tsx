@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PERMISSION_RATIONALE } from '../../domain/temperatureGuidance';
+import { PERMISSION_OFFER, PERMISSION_RATIONALE } from '../../domain/temperatureGuidance';
 import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
@@ -15,11 +15,8 @@ export function LocationOfferCard(): ReactElement | null {
   const updateSettings = useUpdateSettings();
   if (availability !== 'undetermined') return null;
   return (
-    <Card>
-      <TemperatureSummary
-        headline="Add the temperature automatically?"
-        explanation={PERMISSION_RATIONALE}
-      />
+    <Card title="Outdoor temperature">
+      <TemperatureSummary headline={PERMISSION_OFFER} explanation={PERMISSION_RATIONALE} />
       <Grid columnCount={2}>
         <AllowLocationButton action={permissionAction} />
         <Button

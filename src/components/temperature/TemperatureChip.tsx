@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type AttackTemperature, formatTemperature } from '../../domain/temperature';
-import { useServices } from '../../hooks/useServices';
+import { useIsCaptureEnabled } from '../../hooks/useCaptureAvailability';
 import { useSetting } from '../../hooks/useSettings';
 import { Badge } from '../common/Badge';
 
@@ -11,12 +11,11 @@ export function TemperatureChip({
   temperature: AttackTemperature;
 }): ReactElement | null {
   const unit = useSetting('unit');
-  const isLocationOn = useSetting('locationOn');
-  const hasSource = useServices().temperatureSource !== null;
+  const isCaptureEnabled = useIsCaptureEnabled();
 
   if (tempC !== null) return <Badge label={formatTemperature(tempC, unit)} color="temperature" />;
   // Without automatic capture, a missing reading is the normal case.
-  if (status === 'off' || !isLocationOn || !hasSource) return null;
+  if (status === 'off' || !isCaptureEnabled) return null;
   return (
     <Badge icon="thermometer-outline" label={status === 'pending' ? 'Pending' : 'Not captured'} />
   );

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import type { AttackFields } from '../../domain/attack';
 import { useAction } from '../../hooks/useAction';
 import { useDateFormatter, useToday } from '../../hooks/useEnvironment';
@@ -36,7 +38,9 @@ export function TemperatureSheet({
       <AppText color="textSecondary" align="center">
         {formatRelativeTime(attack.startedAt, today)}
       </AppText>
-      <TemperatureStepper tempC={tempC} onChange={setTempC} />
+      <View style={styles.stepper}>
+        <TemperatureStepper tempC={tempC} onChange={setTempC} />
+      </View>
       <Button
         label="Save temperature"
         isBusy={saveAction.isRunning}
@@ -48,3 +52,8 @@ export function TemperatureSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin keeps an imprecise tap on a step from saving.
+  stepper: { marginBottom: SPACING.lg },
+});

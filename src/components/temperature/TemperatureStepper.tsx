@@ -6,10 +6,10 @@ import { useSetting } from '../../hooks/useSettings';
 import { type Step, Stepper } from '../common/Stepper';
 
 const STEPS: readonly Step[] = [
-  { label: '−5°', accessibilityLabel: '5 degrees colder', amount: -5 },
-  { label: '−1°', accessibilityLabel: '1 degree colder', amount: -1 },
-  { label: '+1°', accessibilityLabel: '1 degree warmer', amount: 1 },
-  { label: '+5°', accessibilityLabel: '5 degrees warmer', amount: 5 },
+  { label: '−5', accessibilityLabel: '5 degrees colder', amount: -5 },
+  { label: '−1', accessibilityLabel: '1 degree colder', amount: -1 },
+  { label: '+1', accessibilityLabel: '1 degree warmer', amount: 1 },
+  { label: '+5', accessibilityLabel: '5 degrees warmer', amount: 5 },
 ];
 
 interface TemperatureStepperProps {

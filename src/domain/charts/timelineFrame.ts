@@ -1,7 +1,7 @@
 import type { MedicationMark } from '../insights/insights';
 import type { Period, Timeline } from '../insights/periods';
 import { formatMedication } from '../medication';
-import { countDays, DAYS_PER_WEEK } from '../time/calendar';
+import { countDays, type DayRange, DAYS_PER_WEEK } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { createAxisLabels, createPlot, getColumnX, type Plot } from './axes';
 import { createMedicationFlags, getFlagHeight } from './medicationFlags';
@@ -28,7 +28,22 @@ export function formatPeriodLength({ periodDayCount }: Timeline): string {
   return periodDayCount === DAYS_PER_WEEK ? 'week' : `${periodDayCount / DAYS_PER_WEEK} weeks`;
 }
 
-function describeMark(mark: MedicationMark, index: number, { formatDay }: DateFormatter): string {
+/** Days and weeks span 12 months at most, so their dates need no year. */
+function formatPeriodDates(
+  range: DayRange,
+  periodDayCount: number,
+  { formatDay, formatRange }: DateFormatter,
+): string {
+  if (periodDayCount > DAYS_PER_WEEK) return formatRange(range);
+  if (countDays(range) === 1) return formatDay(range.startDay, 'weekdayDayMonth');
+  return `${formatDay(range.startDay, 'dayMonth')} to ${formatDay(range.endDay, 'dayMonth')}`;
+}
+
+export function describeMark(
+  mark: MedicationMark,
+  index: number,
+  { formatDay }: DateFormatter,
+): string {
   const verb = mark.kind === 'start' ? 'started' : 'stopped';
   const date = formatDay(mark.day, 'dayMonthYear');
   return `${index + 1} · ${formatMedication(mark.medication)} ${verb} ${date}`;
@@ -57,10 +72,7 @@ export function buildTimelineChart<Item extends Period>(
   const targets = periods.flatMap((period, index): ChartTarget[] => {
     const value = series.getValue(period);
     if (value === null) return [];
-    const dates =
-      countDays(period.range) > 1 && periodDayCount === DAYS_PER_WEEK
-        ? `${dateFormatter.formatDay(period.range.startDay, 'dayMonth')} to ${dateFormatter.formatDay(period.range.endDay, 'dayMonth')}`
-        : dateFormatter.formatRange(period.range);
+    const dates = formatPeriodDates(period.range, periodDayCount, dateFormatter);
     const x = getColumnX(plot, index, periods.length);
     return [{ x, y: plot.getY(value), description: `${dates}: ${series.describeValue(period)}` }];
   });

@@ -15,7 +15,7 @@ import type { Mean } from './statistics';
 
 // The Insights tab and the PDF both format their figures here.
 
-const NO_VALUE = '–';
+export const NO_VALUE = '–';
 
 /** "5.4", or a dash without samples. */
 export function formatMean({ value }: Mean): string {

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { formatFailureMessage } from '../../domain/errorMessages';
+import type { ReportJobState } from '../../hooks/useReportJob';
+import { TimeoutError } from '../../services/scheduling';
+import { Button } from '../common/Button';
+import { InlineMessage } from '../common/InlineMessage';
+
+const FAILURE_SUMMARY = "Couldn't create report.";
+
+function formatReportFailure(error: unknown): string {
+  return error instanceof TimeoutError
+    ? `${FAILURE_SUMMARY} It took too long. Try fewer dates, or leave out the photos.`
+    : formatFailureMessage(FAILURE_SUMMARY, error);
+}
+
+interface CreateReportButtonProps {
+  label: string;
+  state: ReportJobState;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+/** Becomes the retry after a failure, below the error. */
+export function CreateReportButton({
+  label,
+  state,
+  isDisabled,
+  onPress,
+}: CreateReportButtonProps): ReactElement {
+  const hasFailed = state.status === 'failed';
+  return (
+    <>
+      {hasFailed && <InlineMessage tone="error" message={formatReportFailure(state.error)} />}
+      <Button
+        label={hasFailed ? 'Try again' : label}
+        icon={hasFailed ? 'refresh' : 'share-outline'}
+        isBusy={state.status === 'running'}
+        isDisabled={isDisabled}
+        onPress={onPress}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { countAttacks } from '../../data/attackQueries';
+import { wipedAtMsState } from '../../data/diaryReset';
+import { insertReport } from '../../data/reports';
+import { addUnreferencedFiles } from '../../data/unreferencedFiles';
+import { formatReportFileName, type Report, type ReportKind } from '../../domain/reports/report';
+import { type DayRange, formatIsoDate } from '../../domain/time/calendar';
+import type { Services } from '../dependencies';
+import { REPORT_DIRECTORY } from '../ports/files';
+import { discardFiles, stageFiles, type StoredFileServices } from '../storedFiles';
+
+export type ReportServices = StoredFileServices & Pick<Services, 'createId' | 'clock'>;
+
+export interface ReportProgress {
+  stage: 'attacks' | 'photos' | 'printing';
+  /** Of the whole job, from 0 to 1. */
+  fraction: number;
+}
+
+export type ProgressListener = (progress: ReportProgress) => void;
+
+/** Calls `writeFile` and records its file as a report. A failure leaves neither file nor row. */
+export async function storeReport(
+  services: ReportServices,
+  kind: ReportKind,
+  range: DayRange,
+  writeFile: (filePath: string) => Promise<void>,
+): Promise<Report> {
+  const { database } = services;
+  if ((await database.read((sql) => countAttacks(sql, range))) === 0) {
+    throw new RangeError(
+      `range must contain an attack, received ${formatIsoDate(range.startDay)} to ${formatIsoDate(range.endDay)}`,
+    );
+  }
+
+  const id = services.createId();
+  const filePath = `${REPORT_DIRECTORY}/${id}/${formatReportFileName(kind, range)}`;
+  const report: Report = { id, kind, range, filePath, createdAtMs: services.clock.getNowMs() };
+  const initialWipedAtMs = await database.read(wipedAtMsState.getValue);
+
+  await stageFiles(services, [filePath]);
+  try {
+    await writeFile(filePath);
+    const isStored = await database.write(async (sql) => {
+      // "Delete all data" can run during writeFile, and also removes the staging row.
+      const isWiped = (await wipedAtMsState.getValue(sql)) !== initialWipedAtMs;
+      await (isWiped ? addUnreferencedFiles(sql, [filePath]) : insertReport(sql, report));
+      return !isWiped;
+    });
+    if (!isStored) throw new Error(`diary was deleted while report ${id} was being written`);
+    return report;
+  } catch (error) {
+    await discardFiles(services, [filePath]);
+    throw error;
+  }
+}

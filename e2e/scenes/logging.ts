@@ -54,6 +54,10 @@ const FULL_ATTACK: Partial<Attack> = {
 const FULL_SETUP = buildSetup(FULL_ATTACK);
 const WATCH_SETUP = buildSetup({ source: 'watch', incomplete: true, zones: ['hands'] });
 
+/** Simulates a deletion while the edit form is open. */
+const DELETE_ATTACK_ON_DRAFT = `CREATE TRIGGER draft_inserted AFTER INSERT ON app_state
+  WHEN new.name = 'attack_drafts' BEGIN DELETE FROM attacks; END`;
+
 async function openDetail(page: Page): Promise<void> {
   await page.getByRole('button', { name: /, severity / }).click();
   await page.getByRole('button', { name: 'Delete attack' }).waitFor();
@@ -132,6 +136,7 @@ export const scenes: Scene[] = [
     await pressButtons(page, 'Library', 'Library', 'Library');
     await page.getByText('Remove a photo to add another').scrollIntoViewIfNeeded();
   }),
+  buildFormScene('log-remove-photo', (page) => pressButtons(page, 'Camera', 'Remove photo 1')),
   buildFormScene('log-notes-too-long', async (page) => {
     await choose(page, 'checkbox', 'White');
     await page.getByRole('textbox', { name: 'Notes' }).fill('Cold again. '.repeat(840));
@@ -169,6 +174,16 @@ export const scenes: Scene[] = [
       photos: buildPhotos(6),
     }),
     open: openDetail,
+  },
+  {
+    name: 'detail-not-found',
+    setup: { rows: { ...FULL_SETUP.rows, statements: [{ sql: DELETE_ATTACK_ON_DRAFT }] } },
+    async open(page) {
+      await openEditForm(page);
+      await choose(page, 'radio', 'Severity 2');
+      await pressButtons(page, 'Save attack', 'OK');
+      await page.getByText('Attack not found').waitFor();
+    },
   },
   {
     name: 'detail-delete',

@@ -39,7 +39,7 @@ export interface AttackFormState {
   isAddingPhotos: boolean;
   changeAnswers: (changes: Partial<Answers>) => void;
   addPhotos: (origin: PhotoOrigin) => Promise<PhotoPickResult['status']>;
-  removePhoto: (photo: Photo) => Promise<void>;
+  removePhoto: (photo: Photo) => void;
   /** Shows the hints, and returns the first invalid field. */
   validateForm: () => ValidatedField | undefined;
   saveForm: () => Promise<SaveOutcome>;
@@ -115,12 +115,12 @@ export function createAttackFormStore(services: FormServices, source: FormSource
         }
       },
 
-      async removePhoto(photo) {
+      removePhoto(photo) {
         if (getState().status !== 'editing') return;
         changeAnswers({ photos: getPhotos().filter(({ id }) => id !== photo.id) });
         // The stored draft must stop referring to the file before the file is deleted.
-        await persistDraft();
-        await discardFiles(services, [photo.filePath]);
+        // If that write fails, the file stays staged for a later launch to delete.
+        persistDraft().then(() => discardFiles(services, [photo.filePath]), services.logError);
       },
 
       validateForm() {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { press, pressButton, restartApp, typeText } from '../support/app';
+import { press, pressButton, restartApp, runAndSettle, typeText } from '../support/app';
 import { buildAttack } from '../support/builders';
 import { getCheckbox, getRadio, openEditForm, openNewForm, querySaveButton } from './steps';
 
@@ -46,6 +47,17 @@ describe('Cancel', () => {
     expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  test("Android's back action asks before it drops input", async () => {
+    await openNewForm();
+    await press('checkbox', 'White');
+
+    await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('heading', { name: 'Discard this attack?' })).toBeOnTheScreen();
+  });
+}
 
 describe('after a restart', () => {
   test('a new attack reopens with its input', async () => {

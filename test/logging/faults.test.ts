@@ -24,7 +24,7 @@ const OPERATIONS = {
       const getForm = await openFormStore(services, ATTACK.id);
       getForm().changeAnswers({ severity: 7 });
       await getForm().addPhotos('camera');
-      for (const photo of ATTACK.photos) await getForm().removePhoto(photo);
+      for (const photo of ATTACK.photos) getForm().removePhoto(photo);
       await getForm().saveForm();
     },
   },
@@ -34,7 +34,7 @@ const OPERATIONS = {
       const getForm = await openFormStore(services, ATTACK.id);
       await getForm().addPhotos('camera');
       await getForm().addPhotos('camera');
-      await getForm().removePhoto(getForm().draft.answers.photos[2]);
+      getForm().removePhoto(getForm().draft.answers.photos[2]);
       await getForm().discardForm();
     },
   },

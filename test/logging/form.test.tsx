@@ -198,12 +198,23 @@ describe('photos', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't add the photo/);
   });
 
+  test('a photo stays when its removal is not confirmed', async () => {
+    await openNewForm();
+    await pressButton('Camera');
+
+    await pressButton('Remove photo 1');
+    await pressButton('Keep photo');
+
+    expect(screen.getByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
+  });
+
   test('a seventh can be added only after one is removed', async () => {
     const photos = Array.from({ length: 6 }, () => buildPhoto());
     await openEditForm({ attacks: [buildAttack({ photos })] });
     expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
 
     await pressButton('Remove photo 3');
+    await pressButton('Remove');
 
     expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen();
   });

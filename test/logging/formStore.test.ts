@@ -137,7 +137,8 @@ describe('photos', () => {
     const { device, getForm } = await openForm();
     await getForm().addPhotos('camera');
 
-    await getForm().removePhoto(getForm().draft.answers.photos[0]);
+    getForm().removePhoto(getForm().draft.answers.photos[0]);
+    await flushPromises();
 
     expect(listStoredPaths(device)).toEqual([]);
   });
@@ -155,7 +156,7 @@ describe('photos', () => {
   test('are as before when an edit that replaced one is discarded', async () => {
     const photo = buildPhoto();
     const { device, getForm } = await openForm(buildAttack({ photos: [photo] }));
-    await getForm().removePhoto(photo);
+    getForm().removePhoto(photo);
     await getForm().addPhotos('camera');
 
     await getForm().discardForm();
@@ -166,7 +167,7 @@ describe('photos', () => {
   test('lose only the removed file when an edit is saved', async () => {
     const photos = [buildPhoto(), buildPhoto()];
     const { device, getForm } = await openForm(buildAttack({ photos }));
-    await getForm().removePhoto(photos[0]);
+    getForm().removePhoto(photos[0]);
 
     await getForm().saveForm();
 

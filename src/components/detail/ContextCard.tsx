@@ -26,8 +26,8 @@ export function ContextCard({ attack, triggers, medications }: AttackDetail): Re
   return (
     <Card>
       {attack.reliefEntries.length === 0 && <TextSection title="What you tried" text="" />}
-      <TextSection title="Triggers" text={triggers.map(({ label }) => label).join(', ')} />
-      <TextSection title="Medications" text={medications.map(formatMedication).join(', ')} />
+      <TextSection title="Triggers" text={triggers.map(({ label }) => label).join(' · ')} />
+      <TextSection title="Medications" text={medications.map(formatMedication).join('\n')} />
       <TextSection title="Notes" text={attack.notes.trim()} />
     </Card>
   );

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { type AttackFields, MAX_RATING } from '../../domain/attack';
-import { getYear } from '../../domain/time/calendar';
 import { getLocalDay } from '../../domain/time/zonedTime';
 import { useDateFormatter, useToday } from '../../hooks/useEnvironment';
 import { AppText } from '../common/AppText';
@@ -14,8 +13,12 @@ export function DetailHeader({ attack }: { attack: AttackFields }): ReactElement
   const { formatDay, formatRelativeTime } = useDateFormatter();
   const { startedAt, severity } = attack;
   const day = getLocalDay(startedAt);
-  const date = formatDay(day, getYear(day) === getYear(today) ? 'long' : 'longWithYear');
   const severityText = severity === null ? 'not recorded' : `${severity} of ${MAX_RATING}`;
+  // The heading omits the date only for "Today" and "Yesterday".
+  const subtitle =
+    day === today || day === today - 1
+      ? `${formatDay(day, 'long')} · severity ${severityText}`
+      : `Severity ${severityText}`;
 
   return (
     <View style={styles.header}>
@@ -27,7 +30,7 @@ export function DetailHeader({ attack }: { attack: AttackFields }): ReactElement
           {formatRelativeTime(startedAt, today)}
         </AppText>
         <AppText variant="small" color="textSecondary">
-          {`${date} · severity ${severityText}`}
+          {subtitle}
         </AppText>
       </View>
     </View>

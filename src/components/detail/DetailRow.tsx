@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -20,7 +20,7 @@ export function IncompleteCard({ source, onAddDetails }: IncompleteCardProps): R
         <IncompleteBadge source={source} />
       </View>
       <AppText>
-        {`You logged this ${origin}, and it already counts. Add exactly where you felt it to complete it.`}
+        {`You logged this ${origin}, and it already counts. To complete it, choose the fingers, toes or other areas affected.`}
       </AppText>
       <Button label="Add details" onPress={onAddDetails} />
     </Card>

@@ -30,7 +30,9 @@ export function StoredPhoto({ photo, label, isThumbnail = false }: StoredPhotoPr
   }
   return (
     <Image
-      alt={label}
+      // A thumbnail's button is what screen readers focus.
+      accessible={!isThumbnail}
+      role="img"
       accessibilityLabel={label}
       accessibilityIgnoresInvertColors
       source={{ uri: files.getUri(photo.filePath) }}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { type AttackFields, MAX_RATING } from '../../domain/attack';
-import { BAND_LABELS, COLOR_LABELS } from '../../domain/labels';
+import { formatColorSummary } from '../../domain/colorSummary';
+import { BAND_LABELS } from '../../domain/labels';
 import { capitalizeText } from '../../domain/text';
 import { LIMB_GROUPS, listGroupZones, type Zone } from '../../domain/zones';
 import { formatZoneSummary } from '../../domain/zoneSummary';
@@ -47,13 +48,12 @@ function ZonesRow({ zones }: { zones: readonly Zone[] }): ReactElement {
 
 export function SymptomsCard({ attack }: { attack: AttackFields }): ReactElement {
   const { zones, colors, durationBand, rewarmBand } = attack;
-  const colorNames = colors.map((color) => COLOR_LABELS[color].toLowerCase()).join(', ');
   return (
     <RowGroup>
       <ZonesRow zones={zones} />
       <DetailRow
         label="Colors"
-        value={capitalizeText(colorNames) || null}
+        value={capitalizeText(formatColorSummary(colors)) || null}
         leading={colors.map((color) => (
           <ColorDot key={color} color={color} />
         ))}

@@ -65,7 +65,7 @@ export function AttackForm({ data, header, onDone }: AttackFormProps): ReactElem
           )}
           {data.previousAttack && <RepeatCard previousAttack={data.previousAttack} />}
           <View ref={startedAtRef} collapsable={false}>
-            <StartTimeCard />
+            <StartTimeCard storedAttack={data.storedAttack} />
           </View>
           <View ref={zonesRef} collapsable={false}>
             <ZonesCard />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { isFromOtherTimeZone, moveStartTime } from '../../domain/logging/startTime';
 import { validateStartTime } from '../../domain/logging/validation';
+import type { EpochDay } from '../../domain/time/calendar';
 import { getLocalDay, getMinuteOfDay, type ZonedTime } from '../../domain/time/zonedTime';
 import { useNow } from '../../hooks/useEnvironment';
 import { useServices } from '../../hooks/useServices';
@@ -33,7 +34,7 @@ export function CustomTimeSheet({
   const isOtherTimeZone = isFromOtherTimeZone(startedAt, clock.getTimeZone());
   const maxDay = getLocalDay(isOtherTimeZone ? { ...startedAt, epochMs: now.epochMs } : now);
 
-  function changeWallClock(nextDay: number, nextMinuteOfDay: number): void {
+  function changeWallClock(nextDay: EpochDay, nextMinuteOfDay: number): void {
     setDay(nextDay);
     setMinuteOfDay(nextMinuteOfDay);
     setErrorMessage(undefined);
@@ -56,6 +57,8 @@ export function CustomTimeSheet({
         maxDay={maxDay}
         onChange={(nextDay) => changeWallClock(nextDay, minuteOfDay)}
       />
+      {/* Above the steps, which then stay in position when the sheet grows upwards. */}
+      {errorMessage !== undefined && <InlineMessage tone="error" message={errorMessage} />}
       <TimeStepper
         minuteOfDay={minuteOfDay}
         onChange={(minute, dayShift) =>
@@ -65,7 +68,6 @@ export function CustomTimeSheet({
       {isOtherTimeZone && (
         <InlineMessage message="This is the local time where you logged the attack." />
       )}
-      {errorMessage !== undefined && <InlineMessage tone="error" message={errorMessage} />}
       <Button label="Set time" onPress={confirmTime} />
     </Sheet>
   );

@@ -68,7 +68,12 @@ export function LimbPicker({
               style={[styles.digit, size, isSelected && styles.selected]}
             >
               {isSelected && <Icon name="checkmark" color="onSelectedFill" />}
-              <AppText variant="shapeLabel" color={isSelected ? 'onSelectedFill' : 'textPrimary'}>
+              <AppText
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                variant="shapeLabel"
+                color={isSelected ? 'onSelectedFill' : 'textPrimary'}
+              >
                 {label}
               </AppText>
             </TapTarget>

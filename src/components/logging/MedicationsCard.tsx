@@ -32,7 +32,7 @@ export function MedicationsCard({
 
   return (
     <Card title="Any medication?">
-      <Grid>
+      <Grid columnCount={1}>
         {options.filter(({ id }) => isSelected(id)).map(renderChip)}
         <Chip
           role="button"

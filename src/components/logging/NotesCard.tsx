@@ -8,14 +8,14 @@ import { TextField } from '../common/TextField';
 export function NotesCard(): ReactElement {
   const [notes, setNotes] = useAnswer('notes');
   const [initialNotes] = useState(notes);
-  // No maxLength, which would truncate pasted text without a word.
+  // No maxLength, which would silently truncate pasted text.
   return (
     <Card title="Notes">
       <TextField
         label="Notes"
         isLabelHidden
         multiline
-        placeholder="What were you doing? Anything unusual?"
+        placeholder="What were you doing?"
         defaultValue={initialNotes}
         errorMessage={validateNotes(notes)}
         onChangeText={setNotes}

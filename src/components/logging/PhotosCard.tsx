@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { MAX_PHOTO_COUNT } from '../../domain/attack';
+import { MAX_PHOTO_COUNT, type Photo } from '../../domain/attack';
 import { useAction } from '../../hooks/useAction';
 import { useAnswer, useFormState } from '../../hooks/useAttackForm';
 import type { PhotoOrigin } from '../../services/ports/photos';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Grid } from '../common/Grid';
 import { InlineMessage } from '../common/InlineMessage';
 import { SystemSettingsButton } from '../common/SystemSettingsButton';
@@ -23,8 +24,8 @@ export function PhotosCard(): ReactElement {
   const removePhoto = useFormState((state) => state.removePhoto);
   const [lastOrigin, setLastOrigin] = useState<PhotoOrigin>('camera');
   const [isDenied, setIsDenied] = useState(false);
+  const [photoToRemove, setPhotoToRemove] = useState<Photo | null>(null);
 
-  const removeAction = useAction(removePhoto, "Couldn't remove the photo.");
   const addAction = useAction(async (origin: PhotoOrigin) => {
     setLastOrigin(origin);
     setIsDenied(false);
@@ -33,7 +34,7 @@ export function PhotosCard(): ReactElement {
 
   return (
     <Card title="Photos" detail={`${photos.length} of ${MAX_PHOTO_COUNT}`}>
-      {photos.length > 0 && <PhotoGrid photos={photos} onRemove={removeAction.run} />}
+      {photos.length > 0 && <PhotoGrid photos={photos} onRemove={setPhotoToRemove} />}
       {photos.length < MAX_PHOTO_COUNT ? (
         <Grid columnCount={2}>
           <Button
@@ -59,6 +60,19 @@ export function PhotosCard(): ReactElement {
           <InlineMessage tone="error" message={DENIAL_MESSAGES[lastOrigin]} />
           <SystemSettingsButton />
         </>
+      )}
+      {photoToRemove && (
+        <ConfirmSheet
+          title="Remove this photo?"
+          message="Mitten won't keep a copy of it."
+          confirmLabel="Remove"
+          cancelLabel="Keep photo"
+          onConfirm={() => {
+            setPhotoToRemove(null);
+            removePhoto(photoToRemove);
+          }}
+          onCancel={() => setPhotoToRemove(null)}
+        />
       )}
     </Card>
   );

@@ -42,7 +42,7 @@ export function ReliefCard(): ReactElement {
 
   return (
     <Card title="What did you try?">
-      <Grid>
+      <Grid columnCount={4}>
         {RELIEF_MEASURES.map((measure) => (
           <Chip
             key={measure}

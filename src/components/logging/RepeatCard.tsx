@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { AttackFields } from '../../domain/attack';
-import { COLOR_LABELS } from '../../domain/labels';
+import { formatColorSummary } from '../../domain/colorSummary';
 import { capitalizeText } from '../../domain/text';
 import { isCoarseZone } from '../../domain/zones';
 import { formatZoneSummary } from '../../domain/zoneSummary';
@@ -24,9 +24,8 @@ export function RepeatCard({ previousAttack }: { previousAttack: AttackFields })
     ({ draft: { answers } }) =>
       answers.zones.join() === zones.join() && answers.colors.join() === colors.join(),
   );
-  const colorSummary = colors.map((color) => COLOR_LABELS[color].toLowerCase()).join(', ');
   const summary = capitalizeText(
-    [formatZoneSummary(zones), colorSummary].filter(Boolean).join(' · '),
+    [formatZoneSummary(zones), formatColorSummary(colors)].filter(Boolean).join(' · '),
   );
 
   return (

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import type { Attack } from '../../domain/attack';
 import { isPresetAccurate, PRESET_AGES_MS, type StartPreset } from '../../domain/logging/startTime';
 import { createZonedTime } from '../../domain/time/timeZone';
 import { getLocalDay } from '../../domain/time/zonedTime';
@@ -10,6 +11,7 @@ import { Card } from '../common/Card';
 import { ChoiceGrid } from '../common/ChoiceGrid';
 import { InlineMessage } from '../common/InlineMessage';
 import { CustomTimeSheet } from './CustomTimeSheet';
+import { TemperatureWarning } from './TemperatureSection';
 
 type StartChoice = StartPreset | 'custom';
 
@@ -21,7 +23,7 @@ const CHOICE_LABELS: Record<StartChoice, string> = {
   custom: 'Custom',
 };
 
-export function StartTimeCard(): ReactElement {
+export function StartTimeCard({ storedAttack }: { storedAttack: Attack | null }): ReactElement {
   const { clock } = useServices();
   const now = useNow();
   const { formatRelativeTime } = useDateFormatter();
@@ -57,6 +59,7 @@ export function StartTimeCard(): ReactElement {
         getLabel={(choice) => CHOICE_LABELS[choice]}
         onSelect={selectChoice}
       />
+      <TemperatureWarning storedAttack={storedAttack} />
       {isSheetOpen && (
         <CustomTimeSheet
           startedAt={startedAt}

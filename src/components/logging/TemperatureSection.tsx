@@ -1,23 +1,33 @@
 import type { ReactElement } from 'react';
 
 import type { Attack } from '../../domain/attack';
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer, useFormState } from '../../hooks/useAttackForm';
+import type { TemperatureFormValues } from '../../hooks/usePlannedTemperature';
+import { ReplacementWarning } from '../temperature/ReplacementWarning';
 import { TemperatureFormCard } from '../temperature/TemperatureFormCard';
 
-/** Connects the temperature card to the open form. */
-export function TemperatureSection({
-  storedAttack,
-}: {
+// These connect the temperature components to the open form.
+
+interface TemperatureProps {
   storedAttack: Attack | null;
-}): ReactElement {
+}
+
+function useTemperatureValues(storedAttack: Attack | null): TemperatureFormValues {
   const [startedAt] = useAnswer('startedAt');
-  const [manualTempC, setManualTempC] = useAnswer('manualTempC');
+  const [manualTempC] = useAnswer('manualTempC');
+  return { startedAt, storedAttack, manualTempC };
+}
+
+export function TemperatureSection({ storedAttack }: TemperatureProps): ReactElement {
+  const changeAnswers = useFormState((state) => state.changeAnswers);
   return (
     <TemperatureFormCard
-      startedAt={startedAt}
-      storedAttack={storedAttack}
-      manualTempC={manualTempC}
-      onChange={setManualTempC}
+      {...useTemperatureValues(storedAttack)}
+      onChange={(manualTempC) => changeAnswers({ manualTempC })}
     />
   );
+}
+
+export function TemperatureWarning({ storedAttack }: TemperatureProps): ReactElement {
+  return <ReplacementWarning {...useTemperatureValues(storedAttack)} />;
 }

@@ -13,7 +13,7 @@ export function TriggersCard({ triggers }: { triggers: readonly Trigger[] }): Re
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Card title="What may have set it off?">
-      <Grid>
+      <Grid columnCount={4}>
         {triggers
           .filter(({ id, archived }) => !archived || wasSelected(id))
           .map(({ id, label }) => (

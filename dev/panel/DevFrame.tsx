@@ -18,7 +18,7 @@ export function DevFrame({ children }: { children: ReactNode }): ReactElement {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   return (
-    <View style={[styles.window, isWide && styles.wideWindow]}>
+    <View testID="dev-frame" style={[styles.window, isWide && styles.wideWindow]}>
       <View style={isWide ? styles.phone : styles.fullScreen}>
         {children}
         {isSystemSettingsOpen && <SystemSettings />}

@@ -30,12 +30,12 @@ import { drawSamplePhoto } from './samplePhoto';
 /** react-native-web's system font. SVG text and the date input inherit it from the body. */
 const SYSTEM_FONT_FAMILY = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
-let runningStatementCount = 0;
+const statementCounts = { started: 0, finished: 0 };
 
 function countStatement<Result>(statementResult: Promise<Result>): Promise<Result> {
-  runningStatementCount += 1;
+  statementCounts.started += 1;
   return statementResult.finally(() => {
-    runningStatementCount -= 1;
+    statementCounts.finished += 1;
   });
 }
 
@@ -85,7 +85,7 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
   window.mittenPreview = {
     getStandIns: standInStore.getState,
     setStandIns: standInStore.setState,
-    getRunningStatementCount: () => runningStatementCount,
+    statementCounts,
   };
   return dependencies;
 }

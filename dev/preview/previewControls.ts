@@ -4,8 +4,8 @@ import type { StandInStates } from '../standIns/standInStates';
 export interface PreviewControls {
   getStandIns: () => StandInStates;
   setStandIns: (states: Partial<StandInStates>) => void;
-  /** The number of SQL statements that are running. */
-  getRunningStatementCount: () => number;
+  /** The SQL statements of this launch. The database is idle while the counts are equal. */
+  statementCounts: { started: number; finished: number };
 }
 
 declare global {

@@ -13,7 +13,7 @@ import { NOW_MS } from './environment';
 /** The first request waits for Metro to build the bundle. */
 const LAUNCH_TIMEOUT_MS = 150_000;
 const QUIET_PERIOD_MS = 250;
-const MAX_SETTLE_MS = 5_000;
+const MAX_ANIMATED_PERIOD_COUNT = 12;
 
 export interface AppSetup {
   /** Starts at the disclaimer, which is otherwise accepted. */
@@ -26,34 +26,38 @@ export interface AppSetup {
   nowMs?: number;
 }
 
-/** Waits until the DOM and the database are idle. An endless animation ends the wait at a limit. */
+/** Waits until the database and the DOM are idle. An endless animation is waited for briefly. */
 export async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(
-    async ({ quietPeriodMs, maxSettleMs }) => {
-      let isBusy = true;
-      const observer = new MutationObserver(() => (isBusy = true));
+    async ({ quietPeriodMs, maxAnimatedPeriodCount }) => {
+      const { statementCounts } = window.mittenPreview;
+      let hasMutated = false;
+      const observer = new MutationObserver(() => (hasMutated = true));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-      const deadlineMs = performance.now() + maxSettleMs;
-      while (isBusy && performance.now() < deadlineMs) {
-        isBusy = false;
+
+      for (let periodCount = 0; periodCount < maxAnimatedPeriodCount;) {
+        const finishedCount = statementCounts.finished;
+        hasMutated = false;
         await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
         await new Promise(requestAnimationFrame);
-        isBusy ||= window.mittenPreview.getRunningStatementCount() > 0;
-        isBusy ||= document.fonts.status === 'loading';
+        if (statementCounts.started > finishedCount || document.fonts.status === 'loading')
+          continue;
+        if (!hasMutated) break;
+        periodCount += 1;
       }
       observer.disconnect();
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, maxSettleMs: MAX_SETTLE_MS },
+    { quietPeriodMs: QUIET_PERIOD_MS, maxAnimatedPeriodCount: MAX_ANIMATED_PERIOD_COUNT },
   );
 }
 
 async function waitUntilLaunched(page: Page): Promise<void> {
-  // A launch that throws never sets mittenPreview, so its error has to end the wait.
+  // A launch that throws renders nothing, so its error has to end the wait.
   const launchFailure = page.waitForEvent('pageerror', { timeout: 0 }).then((error) => {
     throw error;
   });
   await Promise.race([
-    page.waitForFunction(() => 'mittenPreview' in window, null, { timeout: 60_000 }),
+    page.getByTestId('dev-frame').waitFor({ timeout: LAUNCH_TIMEOUT_MS }),
     launchFailure,
   ]);
   await waitUntilSettled(page);

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   dots: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.xs },
-  badges: { maxWidth: '100%', alignItems: 'flex-end', gap: SPACING.xs },
+  badges: { maxWidth: '100%', gap: SPACING.xs },
 });

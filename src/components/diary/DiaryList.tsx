@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
@@ -27,6 +27,14 @@ export function DiaryList({
 }: DiaryListProps): ReactElement {
   const listRef = useRef<FlatList<DiaryEntry>>(null);
   useScrollToTop(listRef);
+
+  // What the user has just logged comes into view. A watch entry does not interrupt their reading.
+  const newestAttack = entries[0]?.attack;
+  const newestPhoneAttackId = newestAttack?.source === 'phone' ? newestAttack.id : null;
+  useEffect(() => {
+    if (newestPhoneAttackId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestPhoneAttackId]);
+
   return (
     <FlatList
       ref={listRef}

@@ -17,7 +17,7 @@ export function LocationOfferCard(): ReactElement | null {
   return (
     <Card title="Outdoor temperature">
       <TemperatureSummary headline={PERMISSION_OFFER} explanation={PERMISSION_RATIONALE} />
-      <Grid>
+      <Grid columnCount={2}>
         <AllowLocationButton action={permissionAction} />
         <Button
           variant="plain"

@@ -89,6 +89,17 @@ export const scenes: Scene[] = [
         await chart.click({ position: { x: 100, y: 30 } });
       }
       await page.getByText(/^Left big toe: /).waitFor();
+      await page.getByRole('heading', { name: 'Insights' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'insights-medication',
+    setup: { attackCount: 900 },
+    isTransient: true,
+    fullHeight: false,
+    async open(page) {
+      await openRange(page);
+      await page.getByText(/^These are averages/).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -28,13 +28,19 @@ test.each([
 });
 
 test.each([
-  [['nose'], 'Most often your nose: 4 attacks.'],
-  [['left_thumb', 'nose'], 'Most often your left thumb and nose: 4 attacks each.'],
-  [listDigitZones('hands', 'left'), '5 areas came up equally often: 4 attacks each.'],
+  [['nose'], 'Most often your nose (4\u00A0attacks).'],
+  [['left_thumb', 'nose'], 'Most often your left thumb and nose (4\u00A0attacks\u00A0each).'],
+  [listDigitZones('hands', 'left'), '5 areas came up equally often (4\u00A0attacks\u00A0each).'],
 ])('names every zone of a tie, or their number: %j', (zones, expectedText) => {
   const counts = [{ value: 'ears', count: 1 }, ...zones.map((value) => ({ value, count: 4 }))];
 
   expect(describeZones({ counts })).toBe(expectedText);
+});
+
+test('names no zone when each came up once', () => {
+  const counts = ['ears', 'nose'].map((value) => ({ value, count: 1 }));
+
+  expect(describeZones({ counts })).toBe('No area stands out yet.');
 });
 
 test('leads with the measure that helped the most times, not the highest rate', () => {
@@ -43,5 +49,5 @@ test('leads with the measure that helped the most times, not the highest rate', 
     { measure: 'gloves', helpedCount: 9, successRate: 0.9 },
   ];
 
-  expect(describeRelief({ results })).toBe('What helped most often was gloves: 9 attacks.');
+  expect(describeRelief({ results })).toBe('Gloves helped most often (9\u00A0attacks).');
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { TEXT_STYLES } from '../../constants/typography';
 import {
   type Chart,
   findNearestTargetIndex,
@@ -60,7 +61,8 @@ export function SelectableChart({ chart, viewWidth, tapHint }: SelectableChartPr
       <View style={styles.legend}>
         <AppText
           aria-live="polite"
-          variant={target ? 'smallStrong' : 'small'}
+          variant={target ? 'smallStrong' : 'caption'}
+          style={styles.readout}
           color={target ? 'textAccent' : 'textSecondary'}
         >
           {target?.description ?? tapHint}
@@ -77,5 +79,7 @@ export function SelectableChart({ chart, viewWidth, tapHint }: SelectableChartPr
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  legend: { gap: SPACING.xs },
+  legend: { gap: SPACING.xs / 2 },
+  // The hint is as tall as a value, so that a tap moves nothing.
+  readout: { lineHeight: TEXT_STYLES.smallStrong.lineHeight },
 });

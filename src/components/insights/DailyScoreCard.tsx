@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { buildDailyScoreChart } from '../../domain/charts/timelineCharts';
-import { formatMean } from '../../domain/insights/figures';
+import { DAILY_SCORE_LABEL, formatMean } from '../../domain/insights/figures';
 import type { DailyScoreInsights, Insights } from '../../domain/insights/insights';
 import { formatCount, formatInteger } from '../../domain/text';
 import { countDays } from '../../domain/time/calendar';
@@ -11,9 +11,7 @@ import { ChartView } from '../charts/ChartView';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { type Figure, FigureTiles } from './FigureTiles';
-import { EmptyHint, LeadFigure } from './InsightCard';
-
-const TITLE = 'Daily score';
+import { EmptyHint, Finding, LeadFigure } from './InsightCard';
 
 function listFigures(dailyScore: DailyScoreInsights): Figure[] {
   const { range, mean, recentRange, recentMean, attackFreeDayCount, soreDayCount } = dailyScore;
@@ -21,7 +19,7 @@ function listFigures(dailyScore: DailyScoreInsights): Figure[] {
     {
       label: `Last ${formatCount(countDays(recentRange), 'day')}`,
       value: formatMean(recentMean),
-      basis: `${recentMean.sampleCount} answered`,
+      basis: `${formatCount(recentMean.sampleCount, 'day')} answered`,
     },
     {
       label: 'Days answered',
@@ -41,7 +39,7 @@ export function DailyScoreCard({ insights }: { insights: Insights }): ReactEleme
 
   if (!dailyScore) {
     return (
-      <Card title={TITLE}>
+      <Card title={DAILY_SCORE_LABEL}>
         <EmptyHint
           icon="moon-outline"
           text="Score how much Raynaud's got in the way each day, to see the good days as well as the bad."
@@ -55,8 +53,9 @@ export function DailyScoreCard({ insights }: { insights: Insights }): ReactEleme
     );
   }
   return (
-    <Card title={TITLE} detail={formatCount(dailyScore.mean.sampleCount, 'day')}>
+    <Card title={DAILY_SCORE_LABEL} detail={formatCount(dailyScore.mean.sampleCount, 'day')}>
       <LeadFigure value={formatMean(dailyScore.mean)} caption="of 10, on average" />
+      <Finding text="How much Raynaud's got in the way" />
       <ChartView
         buildChart={(size) =>
           buildDailyScoreChart(dailyScore, medicationMarks, { ...size, dateFormatter })

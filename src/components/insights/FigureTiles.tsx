@@ -29,14 +29,12 @@ export function FigureTiles({
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
-          <View style={styles.values}>
-            <AppText variant="digit">{value}</AppText>
-            {basis !== undefined && (
-              <AppText variant="caption" color="textSecondary">
-                {basis}
-              </AppText>
-            )}
-          </View>
+          <AppText variant="digit">{value}</AppText>
+          {basis !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {basis}
+            </AppText>
+          )}
         </View>
       ))}
     </Grid>
@@ -51,5 +49,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,
   },
-  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
 }));

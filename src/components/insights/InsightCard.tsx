@@ -50,8 +50,17 @@ export function EmptyHint({ icon, text }: { icon: IconName; text: string }): Rea
 }
 
 /** The sentence that a card leads with. */
-export function Finding({ text }: { text: string }): ReactElement {
-  return <AppText style={styles.lead}>{text}</AppText>;
+export function Finding({ text, detail }: { text: string; detail?: string }): ReactElement {
+  return (
+    <View style={styles.lead}>
+      <AppText>{text}</AppText>
+      {detail !== undefined && (
+        <AppText variant="small" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 /** The figure that a card leads with. */
@@ -70,6 +79,6 @@ export function LeadFigure({ value, caption }: { value: string; caption: string 
 
 const styles = StyleSheet.create({
   hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  lead: { marginTop: -SPACING.sm },
+  lead: { marginTop: -SPACING.sm, rowGap: SPACING.xs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

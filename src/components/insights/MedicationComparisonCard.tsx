@@ -2,7 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '../../constants/layout';
-import { type ComparisonCell, listComparisonRows } from '../../domain/insights/figures';
+import {
+  type ComparisonCell,
+  DAILY_SCORE_LABEL,
+  listComparisonRows,
+} from '../../domain/insights/figures';
 import { describeComparison } from '../../domain/insights/findings';
 import type { MedicationComparison } from '../../domain/insights/insights';
 import { formatMedication } from '../../domain/medication';
@@ -45,12 +49,15 @@ export function MedicationComparisonCard({
 }): ReactElement {
   const styles = useStyles();
   const { formatDay } = useDateFormatter();
-  const rows = listComparisonRows(comparison, useSetting('unit'));
+  const isDailyScoreOn = useSetting('dailyScoreOn');
+  const rows = listComparisonRows(comparison, useSetting('unit')).filter(
+    ({ label }) => isDailyScoreOn || label !== DAILY_SCORE_LABEL,
+  );
 
   return (
     <Card
       title={formatMedication(comparison.medication)}
-      detail={`From ${formatDay(comparison.after.range.startDay, 'dayMonthYear')}`}
+      detail={`Started ${formatDay(comparison.after.range.startDay, 'dayMonthYear')}`}
     >
       <Finding text={describeComparison(comparison)} />
       <View style={styles.table}>

@@ -32,7 +32,7 @@ function DayCell({ entry, dayOfMonth }: { entry: CalendarDay; dayOfMonth: number
   // After travel to the west, a day after today can have entries.
   if (day > today && status === 'not_logged') {
     return (
-      <View aria-hidden style={styles.day}>
+      <View aria-hidden style={[styles.day, styles.future]}>
         <AppText variant="shapeLabel" color="textSecondary" style={styles.futureNumber}>
           {dayOfMonth}
         </AppText>
@@ -105,5 +105,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   logged: { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaised },
   today: { borderColor: colors.chartMark },
+  future: { minHeight: 0 },
   futureNumber: { fontWeight: '400' },
 }));

@@ -28,11 +28,6 @@ export function TemperatureCard({
 }): ReactElement {
   const unit = useSetting('unit');
   const [view, setView] = useState<(typeof VIEWS)[number]>('Every attack');
-  const correlationLine = (
-    <AppText variant="small" color="textSecondary">
-      {formatCorrelation(temperature)}
-    </AppText>
-  );
 
   if (temperature.sampleCount === 0) {
     return (
@@ -41,7 +36,9 @@ export function TemperatureCard({
           icon="thermometer-outline"
           text="Add the outdoor temperature and a severity to your attacks to see them side by side."
         />
-        {correlationLine}
+        <AppText variant="small" color="textSecondary">
+          {formatCorrelation(temperature)}
+        </AppText>
       </Card>
     );
   }
@@ -54,8 +51,7 @@ export function TemperatureCard({
   }));
   return (
     <Card title={TITLE}>
-      <Finding text={describeCorrelation(temperature)} />
-      {correlationLine}
+      <Finding text={describeCorrelation(temperature)} detail={formatCorrelation(temperature)} />
       <SegmentedControl
         role="tab"
         label="Severity by temperature"

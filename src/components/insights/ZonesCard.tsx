@@ -31,7 +31,7 @@ export function ZonesCard({ zones }: { zones: Insights['zones'] }): ReactElement
     .map((zone) => ({
       label: formatZone(zone),
       value: formatInteger(getCount(zones, zone)),
-      basis: isCoarseZone(zone) ? `no ${DIGIT_NOUNS[zone]} named` : undefined,
+      basis: isCoarseZone(zone) ? 'in general' : undefined,
     }));
 
   return (
@@ -53,7 +53,7 @@ export function ZonesCard({ zones }: { zones: Insights['zones'] }): ReactElement
       <View style={styles.figure}>
         <ChartView
           buildChart={() => buildBodyChart(group, zones)}
-          tapHint={`Tap a ${DIGIT_NOUNS[group]} for its count`}
+          tapHint={`More gold is more attacks. Tap a ${DIGIT_NOUNS[group]} for its count.`}
         />
       </View>
       {otherZones.length > 0 && <FigureTiles figures={otherZones} columnCount={3} />}

@@ -44,7 +44,7 @@ export function createRoundTicks(min: number, max: number, targetStepCount: numb
 }
 
 export function createCountTicks(counts: readonly number[]): number[] {
-  return createRoundTicks(0, Math.max(2, ...counts), 4);
+  return createRoundTicks(0, Math.max(2, ...counts), 5);
 }
 
 export function createLabelShape(

@@ -1,8 +1,9 @@
 import { getColumnX, type Plot } from './axes';
-import type { Point, Shape } from './shapes';
+import type { Paint, Point, Shape } from './shapes';
 
 const MAX_BAR_WIDTH = 36;
 const MIN_DOT_SPACING = 9;
+const PARTIAL_OUTLINE: Paint = { stroke: 'chartMark', strokeWidth: 1.2, strokeDasharray: '3 2.5' };
 
 export function createBars(
   plot: Plot,
@@ -10,11 +11,21 @@ export function createBars(
 ): Shape[] {
   const width = Math.min(MAX_BAR_WIDTH, ((plot.right - plot.left) / bars.length) * 0.72);
   return bars.flatMap(({ value, isPartial }, index): Shape[] => {
-    if (value === 0 && !isPartial) return [];
+    const x = getColumnX(plot, index, bars.length) - width / 2;
+    if (value === 0) {
+      const line = {
+        kind: 'line',
+        x1: x,
+        y1: plot.bottom,
+        x2: x + width,
+        y2: plot.bottom,
+      } as const;
+      return isPartial ? [{ ...line, ...PARTIAL_OUTLINE }] : [];
+    }
     const height = Math.max(2, plot.bottom - plot.getY(value));
     const rect = {
       kind: 'rect',
-      x: getColumnX(plot, index, bars.length) - width / 2,
+      x,
       y: plot.bottom - height,
       width,
       height,
@@ -23,7 +34,7 @@ export function createBars(
     if (!isPartial) return [{ ...rect, fill: 'chartMark' }];
     return [
       { ...rect, fill: 'chartMark', opacity: 0.2 },
-      { ...rect, stroke: 'chartMark', strokeWidth: 1.2, strokeDasharray: '3 2.5' },
+      { ...rect, ...PARTIAL_OUTLINE },
     ];
   });
 }

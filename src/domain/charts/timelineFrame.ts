@@ -63,10 +63,13 @@ export function buildTimelineChart<Item extends Period>(
     getColumnX(plot, day - originDay, periods.length * periodDayCount),
   );
 
-  const dateStyle = periodDayCount > DAYS_PER_WEEK ? 'shortMonthYear' : 'dayMonth';
+  // A partial week has its week's date, or 2 labels could be 1 day apart and read as days.
   const labels = periods.map(({ range }, index) => ({
     x: getColumnX(plot, index, periods.length),
-    text: dateFormatter.formatDay(range.startDay, dateStyle),
+    text:
+      periodDayCount > DAYS_PER_WEEK
+        ? dateFormatter.formatDay(range.startDay, 'shortMonthYear')
+        : dateFormatter.formatDay(originDay + index * periodDayCount, 'dayMonth'),
   }));
 
   const targets = periods.flatMap((period, index): ChartTarget[] => {
@@ -83,8 +86,8 @@ export function buildTimelineChart<Item extends Period>(
     shapes: [
       ...plot.shapes,
       ...createAxisLabels(plot, labels),
-      ...series.createShapes(plot),
       ...createMedicationFlags(plot, markPositions),
+      ...series.createShapes(plot),
     ],
     summary: series.summary,
     notes: [

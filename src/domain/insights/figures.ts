@@ -16,6 +16,7 @@ import type { Mean } from './statistics';
 // The Insights tab and the PDF both format their figures here.
 
 export const NO_VALUE = '–';
+export const DAILY_SCORE_LABEL = 'Daily score';
 
 /** "5.4", or a dash without samples. */
 export function formatMean({ value }: Mean): string {
@@ -89,7 +90,7 @@ export function listComparisonRows(
       value: formatMean(severity),
       basis: formatCount(severity.sampleCount, 'attack'),
     })),
-    createRow('Daily score', ({ dailyScore }) => ({
+    createRow(DAILY_SCORE_LABEL, ({ dailyScore }) => ({
       value: formatMean(dailyScore),
       basis: formatCount(dailyScore.sampleCount, 'day'),
     })),

@@ -1,6 +1,6 @@
 import type { DurationBand, RewarmBand } from '../attack';
 import { BAND_LABELS, RELIEF_MEASURE_LABELS } from '../labels';
-import { formatCount, formatDecimal } from '../text';
+import { capitalizeText, formatCount, formatDecimal } from '../text';
 import { countDays } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { formatZone } from '../zoneSummary';
@@ -14,28 +14,40 @@ import type {
   UnavailableComparison,
 } from './insights';
 import { MIN_COMPARISON_DAY_COUNT } from './medicationPeriods';
-import { type Distribution, getMaxCount, listModes } from './statistics';
+import { type Distribution, getMaxCount, listModes, type ValueCount } from './statistics';
 
 // A finding describes the diary. It never advises, and never names a cause.
 
 const MAX_NAMED_TIE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** "a", "a and b", "a, b and c" */
 function joinNames(names: readonly string[]): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
+interface ModeWording<Value> {
+  /** What a value is, as in "area". */
+  noun: string;
+  getName: (value: Value) => string;
+  formatSentence: (names: string) => string;
+}
+
 function describeModes<Value>(
-  { counts }: Pick<Distribution<Value>, 'counts'>,
-  prefix: string,
-  pluralNoun: string,
-  getName: (value: Value) => string,
+  counts: readonly ValueCount<Value>[],
+  { noun, getName, formatSentence }: ModeWording<Value>,
 ): string {
   const modes = listModes(counts);
-  const attacks = formatCount(getMaxCount(counts), 'attack') + (modes.length > 1 ? ' each' : '');
-  return modes.length > MAX_NAMED_TIE_COUNT
-    ? `${modes.length} ${pluralNoun} came up equally often: ${attacks}.`
-    : `${prefix} ${joinNames(modes.map(getName))}: ${attacks}.`;
+  const maxCount = getMaxCount(counts);
+  const isTie = modes.length > 1;
+  if (isTie && maxCount === 1) return `No ${noun} stands out yet.`;
+
+  const sentence =
+    modes.length > MAX_NAMED_TIE_COUNT
+      ? `${formatCount(modes.length, noun)} came up equally often`
+      : formatSentence(joinNames(modes.map(getName)));
+  const basis = `${formatCount(maxCount, 'attack')}${isTie ? ' each' : ''}`;
+  return `${capitalizeText(sentence)} (${basis.replaceAll(' ', NO_BREAK_SPACE)}).`;
 }
 
 /** Compares the figures as they are displayed, so that 5.0 is never "up from 5.0". */
@@ -47,22 +59,39 @@ export function describeRateChange(rate: AttackRate, previousRate: AttackRate): 
   return `${Number(current) > Number(previous) ? 'Up' : 'Down'} from ${previous} in ${period}`;
 }
 
-export function describeBands(bands: Distribution<DurationBand | RewarmBand>): string {
-  return describeModes(bands, 'Most often', 'answers', (band) => BAND_LABELS[band].toLowerCase());
+export function describeBands({ counts }: Distribution<DurationBand | RewarmBand>): string {
+  return describeModes(counts, {
+    noun: 'answer',
+    getName: (band) => BAND_LABELS[band].toLowerCase(),
+    formatSentence: (names) => `Most often ${names}`,
+  });
 }
 
-export function describeZones(zones: Insights['zones']): string {
-  return describeModes(zones, 'Most often your', 'areas', (zone) => formatZone(zone).toLowerCase());
+export function describeZones({ counts }: Insights['zones']): string {
+  return describeModes(counts, {
+    noun: 'area',
+    getName: (zone) => formatZone(zone).toLowerCase(),
+    formatSentence: (names) => `Most often your ${names}`,
+  });
 }
 
-export function describeTimeOfDay(blocks: Insights['timeOfDay'], formatter: DateFormatter): string {
-  return describeModes(blocks, 'Most often from', 'times of day', (startMinute) =>
-    formatTimeBlock(startMinute, formatter),
-  );
+export function describeTimeOfDay(
+  { counts }: Insights['timeOfDay'],
+  formatter: DateFormatter,
+): string {
+  return describeModes(counts, {
+    noun: 'time',
+    getName: (startMinute) => formatTimeBlock(startMinute, formatter),
+    formatSentence: (names) => `Most often ${names}`,
+  });
 }
 
-export function describeTriggers(triggers: Insights['triggers']): string {
-  return describeModes(triggers, 'Noted most often was', 'triggers', ({ label }) => `“${label}”`);
+export function describeTriggers({ counts }: Insights['triggers']): string {
+  return describeModes(counts, {
+    noun: 'trigger',
+    getName: ({ label }) => `“${label}”`,
+    formatSentence: (names) => `${names} came up most`,
+  });
 }
 
 /** Ranks by the times a measure helped, since 1 success in 1 use would lead by rate. */
@@ -72,9 +101,11 @@ export function describeRelief({ results }: Insights['relief']): string {
     count: helpedCount,
   }));
   if (getMaxCount(counts) === 0) return 'Nothing has been marked as helping yet.';
-  return describeModes({ counts }, 'What helped most often was', 'things', (measure) =>
-    RELIEF_MEASURE_LABELS[measure].toLowerCase(),
-  );
+  return describeModes(counts, {
+    noun: 'method',
+    getName: (measure) => RELIEF_MEASURE_LABELS[measure].toLowerCase(),
+    formatSentence: (names) => `${names} helped most often`,
+  });
 }
 
 export function describeCorrelation({ correlation, sampleCount }: TemperatureInsights): string {
@@ -91,7 +122,7 @@ export function describeComparison({ before, after }: MedicationComparison): str
   const [beforeRate, afterRate] = [before, after].map((window) =>
     formatDecimal(window.attacksPerWeek, 1),
   );
-  return `${beforeRate} attacks a week in the ${days} before you started it, and ${afterRate} in the ${days} after.`;
+  return `${beforeRate} attacks a week in the ${days} before, and ${afterRate} in the ${days} after.`;
 }
 
 export const UNAVAILABLE_COMPARISON_MESSAGES: Record<UnavailableComparison['reason'], string> = {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { BackupOverview } from '../../src/components/backup/BackupOverview';
 import { BackupResult } from '../../src/components/backup/BackupResult';
+import { ErrorCard } from '../../src/components/backup/ErrorCard';
 import { JobProgressScreen } from '../../src/components/backup/JobProgressScreen';
 import { Button } from '../../src/components/common/Button';
-import { InlineMessage } from '../../src/components/common/InlineMessage';
 import { ListRow } from '../../src/components/common/ListRow';
 import { NavigationBar } from '../../src/components/common/NavigationBar';
 import { QueryView } from '../../src/components/common/QueryView';
@@ -29,6 +29,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         title="Creating your backup"
         verb="Adding"
         progress={job.progress}
+        isCancelling={job.isCancelling}
         onCancel={job.cancel}
       />
     );
@@ -58,13 +59,9 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   return (
     <Screen
       header={header}
-      footer={
-        <>
-          {job.errorMessage !== null && <InlineMessage tone="error" message={job.errorMessage} />}
-          <Button label="Create backup" icon="archive-outline" onPress={createAction.run} />
-        </>
-      }
+      footer={<Button label="Create backup" icon="archive-outline" onPress={createAction.run} />}
     >
+      <ErrorCard message={job.errorMessage} />
       <QueryView query={statusQuery} subject="your diary" skeletonHeights={[176, 264, 72]}>
         {(status) => (
           <>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ErrorCard } from '../../src/components/backup/ErrorCard';
 import { JobProgressScreen } from '../../src/components/backup/JobProgressScreen';
 import { RestoreChanges } from '../../src/components/backup/RestoreChanges';
 import { RestoreIntro } from '../../src/components/backup/RestoreIntro';
 import { RestorePreview } from '../../src/components/backup/RestorePreview';
 import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
-import { InlineMessage } from '../../src/components/common/InlineMessage';
 import { NavigationBar } from '../../src/components/common/NavigationBar';
 import { Screen } from '../../src/components/common/Screen';
 import { listRestoreChanges } from '../../src/domain/backup/summaryText';
@@ -37,6 +37,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         title={isInspecting ? 'Checking the backup' : 'Restoring your diary'}
         verb={isInspecting ? 'Checking' : 'Restoring'}
         progress={runningJob.progress}
+        isCancelling={runningJob.isCancelling}
         onCancel={runningJob.cancel}
       />
     );
@@ -48,7 +49,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         <EmptyState
           icon="checkmark-circle-outline"
           title="Your diary is restored"
-          message="Keep the backup file in case you need it again."
+          message="Keep the backup file somewhere safe."
         >
           <RestoreChanges summary={result} isApplied />
         </EmptyState>
@@ -56,39 +57,49 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     );
   }
 
-  const canMerge =
-    chosenBackup !== null && listRestoreChanges(chosenBackup.backup.expectedSummary).length > 0;
-  const isFirstChoice = chosenBackup === null && inspectJob.errorMessage === null;
+  const createChooseButton = (label: string, variant?: 'plain'): ReactElement => (
+    <Button
+      label={label}
+      variant={variant}
+      isBusy={chooseAction.isRunning}
+      onPress={chooseAction.run}
+    />
+  );
+
+  if (!chosenBackup) {
+    const { errorMessage } = inspectJob;
+    return (
+      <Screen
+        header={header}
+        footer={createChooseButton(
+          errorMessage === null ? 'Choose backup file' : 'Choose another file',
+        )}
+      >
+        <RestoreIntro errorMessage={errorMessage} />
+      </Screen>
+    );
+  }
+
+  const hasChanges = listRestoreChanges(chosenBackup.backup.expectedSummary).length > 0;
   return (
     <Screen
       header={header}
       footer={
-        <>
-          {mergeJob.errorMessage !== null && (
-            <InlineMessage tone="error" message={mergeJob.errorMessage} />
-          )}
-          {canMerge && (
-            <Button
-              label="Restore"
-              icon="download-outline"
-              isDisabled={chooseAction.isRunning}
-              onPress={() => mergeAction.run(chosenBackup)}
-            />
-          )}
+        hasChanges ? (
           <Button
-            label={isFirstChoice ? 'Choose backup file' : 'Choose another file'}
-            variant={canMerge ? 'plain' : 'primary'}
-            isBusy={chooseAction.isRunning}
-            onPress={chooseAction.run}
+            label="Restore"
+            icon="download-outline"
+            isDisabled={chooseAction.isRunning}
+            onPress={() => mergeAction.run(chosenBackup)}
           />
-        </>
+        ) : (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        )
       }
     >
-      {chosenBackup ? (
-        <RestorePreview {...chosenBackup} />
-      ) : (
-        <RestoreIntro errorMessage={inspectJob.errorMessage} />
-      )}
+      <ErrorCard message={mergeJob.errorMessage} />
+      <RestorePreview {...chosenBackup} />
+      {createChooseButton('Choose another file', 'plain')}
     </Screen>
   );
 }

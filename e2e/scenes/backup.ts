@@ -65,6 +65,7 @@ export const scenes: Scene[] = [
     name: 'backup-reminder',
     setup: { attackCount: 240 },
     fullHeight: false,
+    isTransient: true,
     open: (page) => page.getByText('Back up your diary').scrollIntoViewIfNeeded(),
   },
   {
@@ -119,6 +120,15 @@ export const scenes: Scene[] = [
       await setStandIns(page, { fileStore: 'disk_full' });
       await pressButtons(page, 'Restore');
       await page.getByText(/out of storage/).waitFor();
+    },
+  },
+  {
+    name: 'backup-restore-progress',
+    async open(page) {
+      await openRestoreScreen(page);
+      await setStandIns(page, { database: 'stalled' });
+      await chooseBackupFile(page, 'backup.zip', Buffer.from(BACKUP_ZIP));
+      await page.getByText('Checking photos…').waitFor();
     },
   },
   {

@@ -10,6 +10,8 @@ class CancellationError extends Error {}
 export interface BackupJob {
   /** Null unless the job is running. */
   progress: BackupProgress | null;
+  /** A cancellation takes effect when the task next reports progress. */
+  isCancelling: boolean;
   errorMessage: string | null;
   /** Resolves with null after a failure or a cancellation. */
   run: <Result>(task: (onProgress: ProgressListener) => Promise<Result>) => Promise<Result | null>;
@@ -25,10 +27,13 @@ export function useBackupJob(failureSummary: string): BackupJob {
   const { logError, playHaptic } = useServices();
   const [progress, setProgress] = useState<BackupProgress | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isCancelling, setIsCancelling] = useState(false);
+  // The running task reads the ref, since its closure predates the state change.
   const isCancelled = useRef(false);
 
   function cancel(): void {
     isCancelled.current = true;
+    setIsCancelling(true);
   }
 
   usePreventRemove(progress !== null, cancel);
@@ -43,6 +48,7 @@ export function useBackupJob(failureSummary: string): BackupJob {
     task: (onProgress: ProgressListener) => Promise<Result>,
   ): Promise<Result | null> {
     isCancelled.current = false;
+    setIsCancelling(false);
     setErrorMessage(null);
     setProgress({ step: 'entries', fraction: 0 });
     try {
@@ -59,5 +65,12 @@ export function useBackupJob(failureSummary: string): BackupJob {
     }
   }
 
-  return { progress, errorMessage, run, cancel, clearError: () => setErrorMessage(null) };
+  return {
+    progress,
+    isCancelling,
+    errorMessage,
+    run,
+    cancel,
+    clearError: () => setErrorMessage(null),
+  };
 }

@@ -9,7 +9,7 @@ import { ContentsCard } from './ContentsCard';
 import { IconLine } from './IconLine';
 
 export function BackupOverview({ status }: { status: BackupStatus }): ReactElement {
-  const { formatDay, formatTime } = useDateFormatter();
+  const { formatDay } = useDateFormatter();
   const { lastBackupTime } = status;
   return (
     <>
@@ -18,7 +18,7 @@ export function BackupOverview({ status }: { status: BackupStatus }): ReactEleme
           icon="time-outline"
           text={
             lastBackupTime
-              ? `Last backup made ${formatDay(getLocalDay(lastBackupTime), 'dayMonthYear')}, ${formatTime(lastBackupTime)}`
+              ? `Last backup made ${formatDay(getLocalDay(lastBackupTime), 'dayMonthYear')}`
               : 'No backup made yet'
           }
         />
@@ -35,7 +35,7 @@ export function BackupOverview({ status }: { status: BackupStatus }): ReactEleme
         />
         <IconLine
           icon="archive-outline"
-          text="One zip file holds every entry and photo, plus a spreadsheet of your attacks."
+          text="One zip file holds all your entries and photos, plus a spreadsheet."
         />
         <IconLine
           icon="lock-open-outline"

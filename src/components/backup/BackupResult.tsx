@@ -12,7 +12,7 @@ export function BackupResult({ summary }: { summary: BackupSummary }): ReactElem
     <EmptyState
       icon="archive-outline"
       title="Your backup is ready"
-      message={`It holds ${formatCount(attackCount, 'attack')} and ${formatCount(photoCount, 'photo')}. Mitten doesn't keep the file, so make sure that it's saved somewhere off this phone.`}
+      message={`It holds ${formatCount(attackCount, 'attack')} and ${formatCount(photoCount, 'photo')}. Mitten doesn't keep the file, so save it somewhere off this phone.`}
     >
       {missingPhotoCount > 0 && (
         <Card tone="accent">

@@ -13,6 +13,7 @@ interface JobProgressScreenProps {
   /** Starts the bar's label, as in "Checking photos…". */
   verb: string;
   progress: BackupProgress;
+  isCancelling: boolean;
   onCancel: () => void;
 }
 
@@ -21,6 +22,7 @@ export function JobProgressScreen({
   title,
   verb,
   progress,
+  isCancelling,
   onCancel,
 }: JobProgressScreenProps): ReactElement {
   return (
@@ -32,7 +34,7 @@ export function JobProgressScreen({
       >
         <ProgressBar label={`${verb} ${progress.step}…`} fraction={progress.fraction} />
         {/* Not in the footer, where the second tap of a double tap would cancel. */}
-        <Button label="Cancel" variant="plain" onPress={onCancel} />
+        <Button label="Cancel" variant="plain" isBusy={isCancelling} onPress={onCancel} />
       </EmptyState>
     </Screen>
   );

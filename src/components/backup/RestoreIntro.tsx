@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { InlineMessage } from '../common/InlineMessage';
+import { ErrorCard } from './ErrorCard';
 
 /** `errorMessage` is the reason why the previous file was refused. */
 export function RestoreIntro({ errorMessage }: { errorMessage: string | null }): ReactElement {
@@ -21,9 +20,7 @@ export function RestoreIntro({ errorMessage }: { errorMessage: string | null }):
       title="Couldn't use this file"
       message="Your diary hasn't been changed."
     >
-      <Card tone="error">
-        <InlineMessage tone="error" message={errorMessage} />
-      </Card>
+      <ErrorCard message={errorMessage} />
     </EmptyState>
   );
 }

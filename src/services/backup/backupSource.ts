@@ -13,16 +13,24 @@ import { createEntryStream } from './zipEntryStream';
 
 /** A zip or a bare diary.json. It is valid while its reader is open. */
 export interface BackupSource {
-  readDiaryText: () => Promise<string>;
+  /** `onProgress` receives a fraction from 0 to 1. */
+  readDiaryText: (onProgress: (fraction: number) => void) => Promise<string>;
   /** `filePath` is relative to diary.json. Returns null when the backup has no such file. */
   findPhoto: (filePath: string) => ByteStream | null;
 }
 
 /** Decodes only after the stream has ended, so that a checksum error is reported as damage. */
-async function readText(stream: ByteStream): Promise<string> {
+async function readText(
+  stream: ByteStream,
+  byteCount: number,
+  onProgress: (fraction: number) => void,
+): Promise<string> {
   const chunks: Uint8Array[] = [];
+  let readByteCount = 0;
   await stream((chunk) => {
     chunks.push(chunk);
+    readByteCount += chunk.length;
+    onProgress(readByteCount / byteCount / 2);
   });
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parts: string[] = [];
@@ -35,6 +43,7 @@ async function readText(stream: ByteStream): Promise<string> {
         { cause: error },
       );
     }
+    onProgress((1 + (index + 1) / chunks.length) / 2);
     // Expo's TextDecoder is JavaScript, and takes seconds for a large diary.
     await yieldToEventLoop();
   }
@@ -65,7 +74,8 @@ async function openZipSource(reader: ByteReader): Promise<BackupSource> {
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
 
   return {
-    readDiaryText: () => readText(createEntryStream(reader, diaryEntry)),
+    readDiaryText: (onProgress) =>
+      readText(createEntryStream(reader, diaryEntry), diaryEntry.byteCount, onProgress),
     findPhoto(filePath) {
       const entry = entriesByName.get(rootPath + filePath);
       if (!entry || entry.byteCount === 0) return null;
@@ -86,5 +96,8 @@ export async function openBackupSource(reader: ByteReader): Promise<BackupSource
     return openZipSource(reader);
   }
   checkByteCount('This file', reader.byteCount, MAX_DIARY_BYTE_COUNT);
-  return { readDiaryText: () => readText(createByteStream(reader)), findPhoto: () => null };
+  return {
+    readDiaryText: (onProgress) => readText(createByteStream(reader), reader.byteCount, onProgress),
+    findPhoto: () => null,
+  };
 }

@@ -35,13 +35,16 @@ async function readDiary(
   source: BackupSource,
   onProgress?: ProgressListener,
 ): Promise<BackupDiary> {
-  const document = parseDiaryDocument(await source.readDiaryText());
+  const text = await source.readDiaryText((fraction) =>
+    onProgress?.({ step: 'entries', fraction: fraction / 2 }),
+  );
+  const document = parseDiaryDocument(text);
   const { rawAttacks, ...diaryFields } = document;
   const parseAttack = createAttackParser(document);
   const attacks: Attack[] = [];
   await visitBatches(rawAttacks, (batch, startIndex) => {
     attacks.push(...batch.map((rawAttack, index) => parseAttack(rawAttack, startIndex + index)));
-    onProgress?.({ step: 'entries', fraction: attacks.length / rawAttacks.length });
+    onProgress?.({ step: 'entries', fraction: (1 + attacks.length / rawAttacks.length) / 2 });
   });
   return { ...diaryFields, attacks };
 }

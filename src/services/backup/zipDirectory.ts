@@ -98,6 +98,7 @@ function parseDirectory(view: DataView): ZipEntry[] {
     const nameOffset = offset + CENTRAL_HEADER_LENGTH;
     const nameLength = view.getUint16(offset + 28, true);
     const extraEndOffset = nameOffset + nameLength + view.getUint16(offset + 30, true);
+    if (extraEndOffset > view.byteLength) throw createDamageError();
     const nameBytes = new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength);
     const entry: ZipEntry = {
       name: strFromU8(nameBytes).replaceAll('\\', '/'),

@@ -5,13 +5,16 @@ import { NavigationBar } from '../../src/components/common/NavigationBar';
 import { QueryView } from '../../src/components/common/QueryView';
 import { Screen } from '../../src/components/common/Screen';
 import { ScreenTitle } from '../../src/components/common/ScreenTitle';
-import { DayAttacks } from '../../src/components/insights/DayAttacks';
+import { SectionHeader } from '../../src/components/common/SectionHeader';
+import { AttackListItem } from '../../src/components/diary/AttackListItem';
+import { NoAttacksCard } from '../../src/components/insights/NoAttacksCard';
+import { formatCount } from '../../src/domain/text';
 import { getYear } from '../../src/domain/time/calendar';
 import { useDayEntries } from '../../src/hooks/useDayEntries';
 import { useDateFormatter, useToday } from '../../src/hooks/useEnvironment';
 import type { ScreenProps } from '../routes';
 
-const SKELETON_HEIGHTS = [240, 74, 74];
+const SKELETON_HEIGHTS = [74, 74, 280];
 
 export function DayScreen({ route }: ScreenProps<'Day'>): ReactElement {
   const { day } = route.params;
@@ -23,10 +26,14 @@ export function DayScreen({ route }: ScreenProps<'Day'>): ReactElement {
     <Screen header={<NavigationBar />}>
       <ScreenTitle title={formatDay(day, isCurrentYear ? 'long' : 'longWithYear')} />
       <QueryView query={query} subject="this day" skeletonHeights={SKELETON_HEIGHTS}>
-        {(entries) => (
+        {({ attacks, status }) => (
           <>
+            {attacks.length > 0 && <SectionHeader title={formatCount(attacks.length, 'attack')} />}
+            {attacks.map((attack) => (
+              <AttackListItem key={attack.id} attack={attack} />
+            ))}
             <DayCheckInCard day={day} />
-            <DayAttacks {...entries} />
+            {status !== 'has_attacks' && <NoAttacksCard status={status} />}
           </>
         )}
       </QueryView>

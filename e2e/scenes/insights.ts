@@ -95,7 +95,6 @@ export const scenes: Scene[] = [
   {
     name: 'insights-medication',
     setup: { attackCount: 900 },
-    isTransient: true,
     fullHeight: false,
     async open(page) {
       await openRange(page);

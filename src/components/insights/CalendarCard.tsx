@@ -59,29 +59,27 @@ export function CalendarCard(): ReactElement {
       {(month) => (
         <Card>
           <View style={styles.header}>
+            <IconButton
+              label="Previous month"
+              icon="chevron-back"
+              isFilled
+              onPress={() => setMonthOffset(monthOffset - 1)}
+            />
             <View aria-live="polite" style={styles.titles}>
-              <AppText role="heading" variant="cardTitle">
+              <AppText role="heading" variant="barTitle" align="center">
                 {formatDay(month.range.startDay, 'monthYear')}
               </AppText>
-              <AppText variant="small" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" align="center">
                 {describeMonth(month)}
               </AppText>
             </View>
-            <View style={styles.buttons}>
-              <IconButton
-                label="Previous month"
-                icon="chevron-back"
-                isFilled
-                onPress={() => setMonthOffset(monthOffset - 1)}
-              />
-              <IconButton
-                label="Next month"
-                icon="chevron-forward"
-                isFilled
-                isDisabled={monthOffset === 0}
-                onPress={() => setMonthOffset(monthOffset + 1)}
-              />
-            </View>
+            <IconButton
+              label="Next month"
+              icon="chevron-forward"
+              isFilled
+              isDisabled={monthOffset === 0}
+              onPress={() => setMonthOffset(monthOffset + 1)}
+            />
           </View>
           <MonthGrid month={month} />
           <Legend month={month} />
@@ -95,15 +93,8 @@ export function CalendarCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The buttons wrap above the titles, so that a longer month name never moves them.
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-  },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  titles: { flex: 1, paddingTop: SPACING.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

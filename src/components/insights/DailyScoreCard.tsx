@@ -19,7 +19,7 @@ function listFigures(dailyScore: DailyScoreInsights): Figure[] {
     {
       label: `Last ${formatCount(countDays(recentRange), 'day')}`,
       value: formatMean(recentMean),
-      basis: `${formatCount(recentMean.sampleCount, 'day')} answered`,
+      basis: `${recentMean.sampleCount} answered`,
     },
     {
       label: 'Days answered',

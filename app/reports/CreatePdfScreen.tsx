@@ -6,6 +6,7 @@ import { QueryView } from '../../src/components/common/QueryView';
 import { Screen } from '../../src/components/common/Screen';
 import { SectionHeader } from '../../src/components/common/SectionHeader';
 import { CreateReportButton } from '../../src/components/reports/CreateReportButton';
+import { PdfLimitNotices } from '../../src/components/reports/PdfLimitNotices';
 import { PdfSectionRows } from '../../src/components/reports/PdfSectionRows';
 import { RangeCard } from '../../src/components/reports/RangeCard';
 import { ReportJobView } from '../../src/components/reports/ReportJobView';
@@ -47,7 +48,9 @@ export function CreatePdfScreen(): ReactElement {
         <QueryView query={query} subject="your attacks" skeletonHeights={SKELETON_HEIGHTS}>
           {(loadedPreview) => (
             <>
-              <RangeCard preview={loadedPreview} onChange={setSelection} />
+              <RangeCard preview={loadedPreview} onChange={setSelection}>
+                <PdfLimitNotices preview={loadedPreview} sections={sections} />
+              </RangeCard>
               <SectionHeader title="Include" />
               <PdfSectionRows preview={loadedPreview} sections={sections} onChange={setSections} />
               {!hasContent && (

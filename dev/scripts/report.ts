@@ -13,11 +13,13 @@ import { parseReportArguments } from './report/parseReportArguments';
 async function writeReportFiles(): Promise<void> {
   const { inputPath, range, outputDirectory, locale } = parseReportArguments(process.argv.slice(2));
   const services = await createReportServices(locale);
-  const { missingPhotoCount } = await restoreBackup(
+  const { missingPhotoCount, damagedPhotoCount } = await restoreBackup(
     services,
     createMemoryReader(await readFile(inputPath)),
   );
-  if (missingPhotoCount > 0) console.warn(`--input lacks ${missingPhotoCount} of its photo files`);
+  if (missingPhotoCount + damagedPhotoCount > 0) {
+    console.warn(`photos left out: ${missingPhotoCount} missing, ${damagedPhotoCount} damaged`);
+  }
 
   const reportsByFileName = {
     'report.pdf': await createPdfReport(services, { range, sections: ALL_PDF_SECTIONS }),

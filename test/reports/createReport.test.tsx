@@ -35,7 +35,7 @@ describe('options', () => {
     await press('radio', '4 weeks');
 
     expect(screen.getByText('1 attack')).toBeOnTheScreen();
-    expect(screen.getByText('22 Dec 2025 to 18 Jan 2026 · 28 days')).toBeOnTheScreen();
+    expect(screen.getByText('22 Dec 2025 to 18 Jan 2026')).toBeOnTheScreen();
   });
 
   test('explains and blocks a range without attacks', async () => {

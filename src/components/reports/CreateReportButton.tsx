@@ -29,11 +29,12 @@ export function CreateReportButton({
   onPress,
 }: CreateReportButtonProps): ReactElement {
   const hasFailed = state.status === 'failed';
+  const labels = { idle: label, running: 'Creating…', failed: 'Try again' };
   return (
     <>
       {hasFailed && <InlineMessage tone="error" message={formatReportFailure(state.error)} />}
       <Button
-        label={hasFailed ? 'Try again' : label}
+        label={labels[state.status]}
         icon={hasFailed ? 'refresh' : 'share-outline'}
         isBusy={state.status === 'running'}
         isDisabled={isDisabled}

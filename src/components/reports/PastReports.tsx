@@ -89,7 +89,7 @@ export function PastReports({ reports }: { reports: readonly Report[] }): ReactE
       {sheet?.step === 'delete' && (
         <ConfirmSheet
           title="Delete this report?"
-          message="Its file is removed from this phone. Your diary and any copies you have shared stay as they are."
+          message="This removes the file from your phone. Your diary and any copies you shared are kept."
           confirmLabel="Delete report"
           onConfirm={() => deleteAction.run(sheet.report)}
           onCancel={closeSheet}

@@ -15,14 +15,14 @@ import { SwitchRow } from '../common/SwitchRow';
 
 function describeAttackTable(attackCount: number): string {
   return attackCount > MAX_TABLE_ATTACK_COUNT
-    ? `Only the latest ${formatInteger(MAX_TABLE_ATTACK_COUNT)} of ${formatInteger(attackCount)} attacks fit. A CSV export lists them all.`
+    ? `The latest ${formatInteger(MAX_TABLE_ATTACK_COUNT)} attacks, with your notes`
     : 'Every attack, with your notes';
 }
 
 function describePhotos(photoCount: number): string {
   if (photoCount === 0) return 'No photos on these dates';
   return photoCount > MAX_PDF_PHOTO_COUNT
-    ? `Only the latest ${MAX_PDF_PHOTO_COUNT} of ${formatInteger(photoCount)} photos fit. Choose earlier dates for the rest.`
+    ? `The latest ${MAX_PDF_PHOTO_COUNT} photos, dated`
     : `${formatCount(photoCount, 'photo')}, dated`;
 }
 
@@ -42,7 +42,7 @@ export function PdfSectionRows({ preview, sections, onChange }: PdfSectionRowsPr
     charts: {
       icon: 'stats-chart-outline',
       title: 'Charts',
-      description: 'Attacks, severity, daily score and temperature',
+      description: 'Trends over time, and temperature',
     },
     attackTable: {
       icon: 'list-outline',

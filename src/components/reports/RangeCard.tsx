@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '../../constants/layout';
@@ -8,7 +8,6 @@ import {
   type RangeSelection,
 } from '../../domain/reports/reportRange';
 import { formatCount } from '../../domain/text';
-import { countDays } from '../../domain/time/calendar';
 import { useDateFormatter, useToday } from '../../hooks/useEnvironment';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { RangePreview } from '../../services/reports/loadRangePreview';
@@ -21,9 +20,11 @@ import { InlineMessage } from '../common/InlineMessage';
 interface RangeCardProps {
   preview: RangePreview;
   onChange: (selection: RangeSelection) => void;
+  /** Notices about the selected range. */
+  children?: ReactNode;
 }
 
-export function RangeCard({ preview, onChange }: RangeCardProps): ReactElement {
+export function RangeCard({ preview, onChange, children }: RangeCardProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const { formatRange } = useDateFormatter();
@@ -63,13 +64,14 @@ export function RangeCard({ preview, onChange }: RangeCardProps): ReactElement {
         <View accessible aria-live="polite" style={styles.result}>
           <AppText variant="heading">{formatCount(attackCount, 'attack')}</AppText>
           <AppText variant="small" color="textSecondary">
-            {formatRange(range)} · {formatCount(countDays(range), 'day')}
+            {formatRange(range)}
           </AppText>
         </View>
       )}
       {!isReversed && attackCount === 0 && (
         <InlineMessage tone="error" message="No attacks on these dates. Choose a longer range." />
       )}
+      {children}
     </Card>
   );
 }

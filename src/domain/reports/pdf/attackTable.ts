@@ -1,3 +1,4 @@
+import { NO_VALUE } from '../../insights/figures';
 import { BAND_LABELS, COLOR_LABELS } from '../../labels';
 import { formatTemperature, type TemperatureUnit } from '../../temperature';
 import { capitalizeText, formatCount, formatInteger } from '../../text';
@@ -17,7 +18,6 @@ const DATE_COLUMN_WIDTH = 82;
 const DATE_LINE_COUNT = 2;
 /** A longer note continues in further rows. The rest of the page is left for the attack's fields. */
 const MAX_NOTE_LINE_COUNT = 44;
-const NOT_RECORDED_MARK = '–';
 
 interface Column {
   heading: string;
@@ -122,7 +122,7 @@ function renderNote(notes: string, width: number): Block[] {
 
 function renderCells(attack: LabeledAttack, unit: TemperatureUnit): Block {
   const cells = COLUMNS.map(({ width, className = '', getText }) => {
-    const text = getText(attack, unit) || NOT_RECORDED_MARK;
+    const text = getText(attack, unit) || NO_VALUE;
     return {
       content: markup`<td class="${className}">${text}</td>`,
       lineCount: wrapText(text, width - CELL_PADDING).length,

@@ -5,7 +5,7 @@ import {
   buildDailyScoreChart,
   buildSeverityChart,
 } from '../../charts/timelineCharts';
-import type { TimelineChartOptions } from '../../charts/timelineFrame';
+import { describeMark, type TimelineChartOptions } from '../../charts/timelineFrame';
 import {
   type Insights,
   type MedicationMark,
@@ -43,15 +43,11 @@ function createChartOptions(context: PdfContext, hasSummary: boolean): TimelineC
 
 /** The legend of the numbered marks, which the charts share. */
 export function createMarkList(insights: Insights, context: PdfContext): UserList {
-  const medicationMarks = listChartMarks(insights);
-  // The notes of a timeline chart end with one line for each mark.
-  const { notes } = buildAttacksPerWeekChart(
-    { timeline: insights.timeline, medicationMarks },
-    createChartOptions(context, true),
-  );
   return {
     title: 'Numbered marks on the charts',
-    items: notes.slice(notes.length - medicationMarks.length).map((label) => ({ label })),
+    items: listChartMarks(insights).map((mark, index) => ({
+      label: describeMark(mark, index, context.dateFormatter),
+    })),
     maxLineCount: 4,
     labelWidth: getPanelWidth(context.paper),
   };

@@ -1,4 +1,4 @@
-import { formatMean, formatRateBasis } from '../../insights/figures';
+import { formatMean, formatRateBasis, NO_VALUE } from '../../insights/figures';
 import type { DailyScoreInsights, Insights, TemperatureInsights } from '../../insights/insights';
 import type { Mean } from '../../insights/statistics';
 import { BAND_LABELS } from '../../labels';
@@ -6,8 +6,6 @@ import { formatCount, formatDecimal, formatInteger } from '../../text';
 import { countDays, type DayRange } from '../../time/calendar';
 import { type Markup, markup } from './markup';
 import { formatSampleCount } from './panels';
-
-const NO_VALUE = '–';
 
 interface Figure {
   value: string;

@@ -29,7 +29,7 @@ export function renderStyleSheet(paper: Paper): Markup {
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
   width: ${page.width}px; color: ${textPrimary}; overflow-wrap: break-word; text-rendering: geometricPrecision;
-  font: ${FONT_SIZE}px/${LINE_HEIGHT}px -apple-system, Roboto, Inter, Arial, sans-serif;
+  font: ${FONT_SIZE}px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
 }
 b, strong, h2 { font-weight: 600; }
 h1 { font-size: 23px; line-height: 30px; }
@@ -83,7 +83,8 @@ footer { position: absolute; bottom: 0; width: 100%; font-size: 9px; line-height
 .track span { display: block; height: 6px; border-radius: 3px; background: ${chartMark}; }
 .counts .value, .triggers .value { width: 38px; }
 .relief .label { width: 82px; }
-.relief .value { min-width: 150px; padding-left: 6px; }
+.relief .track { flex: none; width: 78px; }
+.relief .value { flex: 1; }
 .relief .track span { background: ${positive}; }
 
 .comparison { margin-bottom: 12px; padding: 12px 16px; border: 1px solid ${figureFill}; border-radius: 9px; }

@@ -5,7 +5,7 @@ import { type Markup, markup } from './markup';
 export const PDF_COLORS = THEME_COLORS.light;
 
 function renderShape({ kind, fill, stroke, ...fields }: Shape): Markup {
-  const { text = null, ...attributeValues }: { text?: string } = fields;
+  const { text, ...attributeValues } = { text: '', ...fields };
   const attributes = Object.entries<string | number>({
     ...attributeValues,
     fill: fill ? PDF_COLORS[fill] : 'none',

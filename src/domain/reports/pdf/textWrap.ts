@@ -7,7 +7,7 @@ const WIDE_CHARACTERS = new Set('mwMW@%—…');
 export const TAB_SIZE = 4;
 const LAST_CYRILLIC_CHARACTER = '\u04FF';
 
-/** An upper bound in em for San Francisco, Roboto and Inter, and their CJK and emoji fallbacks. */
+/** An upper bound in em for San Francisco, Roboto and Arial, and their CJK and emoji fallbacks. */
 function estimateCharacterWidth(character: string): number {
   if (NARROW_CHARACTERS.has(character)) return 0.38;
   if (WIDE_CHARACTERS.has(character)) return 1;

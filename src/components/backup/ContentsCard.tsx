@@ -18,7 +18,7 @@ function CountTile({ count, noun }: { count: number; noun: string }): ReactEleme
   return (
     <View accessible aria-label={formatCount(count, noun)} role="group" style={useStyles().tile}>
       <AppText variant="heading">{formatInteger(count)}</AppText>
-      <AppText variant="small" color="textSecondary">
+      <AppText variant="caption" color="textSecondary">
         {count === 1 ? noun : `${noun}s`}
       </AppText>
     </View>
@@ -43,7 +43,7 @@ const useStyles = createStylesHook((colors) => ({
   tile: {
     alignItems: 'center',
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,
   },

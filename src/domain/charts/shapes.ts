@@ -55,7 +55,7 @@ export interface ChartTarget extends Point {
 export interface Chart extends Drawing {
   /** Stands in for the drawing in a screen reader. */
   summary: string;
-  /** Lines of the legend, to show below the drawing. They can contain the user's text. */
+  /** Lines of the legend. They end with 1 line per medication mark, which has the user's text. */
   notes: string[];
   targets: ChartTarget[];
   /** `x` selects a column wherever it is tapped, and `xy` selects the nearest point. */

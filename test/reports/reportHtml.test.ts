@@ -86,6 +86,17 @@ describe('page 1', () => {
     expect(page).toContain('not enough data, n = 4');
   });
 
+  test.each([
+    [1, '4 Jan 5 Jan 12 Jan'],
+    [0, '4 Jan 11 Jan 18 Jan'],
+  ])('labels the weeks of weekStart %i', async (weekStart, expectedLabels) => {
+    const attacks = ['2026-01-04', '2026-01-11', '2026-01-12'].map((day) => buildAttackOn(day));
+
+    const [page] = await buildPages({ attacks, settings: { weekStart } });
+
+    expect(page).toContain(expectedLabels);
+  });
+
   test('shows relief with its counts', async () => {
     const attacks = ['helped', 'helped', 'no_help', 'unsure'].map((outcome) =>
       buildAttack({ reliefEntries: [{ id: outcome, measure: 'warm_water', outcome }] }),

@@ -87,7 +87,7 @@ describe('page 1', () => {
   });
 
   test.each([
-    [1, '4 Jan 5 Jan 12 Jan'],
+    [1, '29 Dec 5 Jan 12 Jan'],
     [0, '4 Jan 11 Jan 18 Jan'],
   ])('labels the weeks of weekStart %i', async (weekStart, expectedLabels) => {
     const attacks = ['2026-01-04', '2026-01-11', '2026-01-12'].map((day) => buildAttackOn(day));

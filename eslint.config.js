@@ -30,6 +30,13 @@ module.exports = defineConfig([
     rules: {
       'no-empty': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // These parse each imported package, and tsc already checks the same things.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -10,7 +10,7 @@ import { AttackListItem } from '../../src/components/diary/AttackListItem';
 import { NoAttacksCard } from '../../src/components/insights/NoAttacksCard';
 import { formatCount } from '../../src/domain/text';
 import { getYear } from '../../src/domain/time/calendar';
-import { useDayEntries } from '../../src/hooks/useDayEntries';
+import { useDayEntries } from '../../src/hooks/insights/useDayEntries';
 import { useDateFormatter, useToday } from '../../src/hooks/useEnvironment';
 import type { ScreenProps } from '../routes';
 

@@ -5,7 +5,7 @@ import { QueryView } from '../../src/components/common/QueryView';
 import { Screen } from '../../src/components/common/Screen';
 import { MissingAttack } from '../../src/components/detail/MissingAttack';
 import { AttackForm } from '../../src/components/logging/AttackForm';
-import { useAttackFormData } from '../../src/hooks/useAttackForm';
+import { useAttackFormData } from '../../src/hooks/logging/useAttackForm';
 import type { ScreenProps } from '../routes';
 
 const SKELETON_HEIGHTS = [178, 450];

@@ -8,8 +8,8 @@ import { Screen } from '../../src/components/common/Screen';
 import { CreateReportButton } from '../../src/components/reports/CreateReportButton';
 import { RangeCard } from '../../src/components/reports/RangeCard';
 import { ReportJobView } from '../../src/components/reports/ReportJobView';
-import { useReportJob } from '../../src/hooks/useReportJob';
-import { useReportRange } from '../../src/hooks/useReportRange';
+import { useReportJob } from '../../src/hooks/reports/useReportJob';
+import { useReportRange } from '../../src/hooks/reports/useReportRange';
 import { useServices } from '../../src/hooks/useServices';
 import { createCsvReport } from '../../src/services/reports/createCsvReport';
 

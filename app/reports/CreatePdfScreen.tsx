@@ -11,8 +11,8 @@ import { PdfSectionRows } from '../../src/components/reports/PdfSectionRows';
 import { RangeCard } from '../../src/components/reports/RangeCard';
 import { ReportJobView } from '../../src/components/reports/ReportJobView';
 import { ALL_PDF_SECTIONS, hasPdfContent } from '../../src/domain/reports/pdfOptions';
-import { useReportJob } from '../../src/hooks/useReportJob';
-import { useReportRange } from '../../src/hooks/useReportRange';
+import { useReportJob } from '../../src/hooks/reports/useReportJob';
+import { useReportRange } from '../../src/hooks/reports/useReportRange';
 import { useServices } from '../../src/hooks/useServices';
 import { createPdfReport } from '../../src/services/reports/createPdfReport';
 

@@ -10,7 +10,7 @@ import { NavigationBar } from '../../src/components/common/NavigationBar';
 import { QueryView } from '../../src/components/common/QueryView';
 import { RowGroup } from '../../src/components/common/RowGroup';
 import { Screen } from '../../src/components/common/Screen';
-import { useBackup } from '../../src/hooks/useBackup';
+import { useBackup } from '../../src/hooks/backup/useBackup';
 import { useQuery } from '../../src/hooks/useQuery';
 import { loadBackupStatus } from '../../src/services/backup/backupStatus';
 import type { ScreenProps } from '../routes';

@@ -10,7 +10,7 @@ import { EmptyState } from '../../src/components/common/EmptyState';
 import { NavigationBar } from '../../src/components/common/NavigationBar';
 import { Screen } from '../../src/components/common/Screen';
 import { listRestoreChanges } from '../../src/domain/backup/summaryText';
-import { useRestore } from '../../src/hooks/useRestore';
+import { useRestore } from '../../src/hooks/backup/useRestore';
 import { useSetting, useUpdateSettings } from '../../src/hooks/useSettings';
 import type { ScreenProps } from '../routes';
 

@@ -15,8 +15,8 @@ import { WeekCard } from '../../src/components/diary/WeekCard';
 import { AttackNowButton } from '../../src/components/quickLog/AttackNowButton';
 import { InProgressCard } from '../../src/components/quickLog/InProgressCard';
 import { LocationOfferCard } from '../../src/components/temperature/LocationOfferCard';
+import { useInProgressAttack } from '../../src/hooks/quickLog/useInProgressAttack';
 import { useDiary } from '../../src/hooks/useDiary';
-import { useInProgressAttack } from '../../src/hooks/useInProgressAttack';
 
 export function DiaryScreen(): ReactElement {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { ScreenTitle } from '../../src/components/common/ScreenTitle';
 import { SegmentedControl } from '../../src/components/common/SegmentedControl';
 import { InsightSections } from '../../src/components/insights/InsightSections';
 import { RANGE_PRESET_LABELS, RANGE_PRESETS, type RangePreset } from '../../src/domain/time/ranges';
-import { useInsights } from '../../src/hooks/useInsights';
+import { useInsights } from '../../src/hooks/insights/useInsights';
 
 const SKELETON_HEIGHTS = [320, 420];
 

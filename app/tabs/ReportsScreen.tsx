@@ -8,7 +8,7 @@ import { Screen } from '../../src/components/common/Screen';
 import { ScreenTitle } from '../../src/components/common/ScreenTitle';
 import { NewReportCards } from '../../src/components/reports/NewReportCards';
 import { PastReports } from '../../src/components/reports/PastReports';
-import { useReportsOverview } from '../../src/hooks/useReportsOverview';
+import { useReportsOverview } from '../../src/hooks/reports/useReportsOverview';
 
 const SKELETON_HEIGHTS = [320, 72, 72];
 

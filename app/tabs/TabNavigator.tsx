@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useDraftResume } from '../../src/hooks/useDraftResume';
+import { useDraftResume } from '../../src/hooks/logging/useDraftResume';
 import type { TabParamList } from '../routes';
 import { DiaryScreen } from './DiaryScreen';
 import { InsightsScreen } from './InsightsScreen';

@@ -7,12 +7,12 @@ import { restoreBackup } from '../../src/services/backup/restoreBackup';
 import { createCsvReport } from '../../src/services/reports/createCsvReport';
 import { createPdfReport } from '../../src/services/reports/createPdfReport';
 import { createMemoryReader, getFileBytes } from '../node/memoryFileStore';
-import { createReportServices } from './report/createReportServices';
-import { parseReportArguments } from './report/parseReportArguments';
+import { createNodeServices } from '../node/nodeServices';
+import { parseReportArguments } from './parseReportArguments';
 
 async function writeReportFiles(): Promise<void> {
   const { inputPath, range, outputDirectory, locale } = parseReportArguments(process.argv.slice(2));
-  const services = await createReportServices(locale);
+  const services = await createNodeServices(locale);
   const { missingPhotoCount, damagedPhotoCount } = await restoreBackup(
     services,
     createMemoryReader(await readFile(inputPath)),

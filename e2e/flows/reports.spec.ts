@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { insertDemoDiary } from '../../dev/demo/insertDemoDiary';
 import { getFileBytes } from '../../dev/node/memoryFileStore';
-import { createReportServices } from '../../dev/scripts/report/createReportServices';
+import { createNodeServices } from '../../dev/node/nodeServices';
 import { ALL_PDF_SECTIONS } from '../../src/domain/reports/pdfOptions';
 import { writeBackup } from '../../src/services/backup/writeBackup';
 import { createPdfReport } from '../../src/services/reports/createPdfReport';
@@ -25,7 +25,7 @@ function readPdfPages(bytes: Uint8Array) {
 }
 
 async function createDiaryServices(diary, regionCode = 'GB') {
-  const services = await createReportServices({
+  const services = await createNodeServices({
     languageTag: `en-${regionCode}`,
     regionCode,
     uses24HourClock: false,

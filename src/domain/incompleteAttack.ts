@@ -1,5 +1,5 @@
 import { type AttackFields, createBlankAttack } from './attack';
-import { type CaptureContext, planCapture } from './capturePlan';
+import { type CaptureContext, planCapture } from './capture/capturePlan';
 import type { ZonedTime } from './time/zonedTime';
 
 /** Returns the attack that one tap records: a start time and a planned temperature capture. */

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
 import type { ScreenName } from '../domain/analyticsEvents';
-import { useAttackNow } from './useAttackNow';
+import { useAttackNow } from './quickLog/useAttackNow';
 import { useRuntime } from './useServices';
 
 /** Routes that hold no input and run no task, so that leaving them loses nothing. */

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as cardModule from '../../src/components/common/Card';
-import { BUILT_IN_TRIGGERS } from '../../src/domain/trigger';
 import { deleteAttackRow } from '../../src/data/attackWrites';
+import { BUILT_IN_TRIGGERS } from '../../src/domain/trigger';
 import { listDigitZones } from '../../src/domain/zones';
 import { press, pressButton, runAndSettle, typeText } from '../support/app';
 import { buildAttack, buildMedication, buildPhoto, buildTrigger } from '../support/builders';

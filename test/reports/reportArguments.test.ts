@@ -1,4 +1,4 @@
-import { parseReportArguments } from '../../dev/scripts/report/parseReportArguments';
+import { parseReportArguments } from '../../dev/scripts/parseReportArguments';
 import { buildRange } from '../support/builders';
 
 const PATHS = '--input diary.json --output-directory output';

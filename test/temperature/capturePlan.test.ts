@@ -1,5 +1,5 @@
-import { planCapture, planTemperature } from '../../src/domain/capturePlan';
-import { formatNearestHour, roundCoordinates } from '../../src/domain/captureRequest';
+import { planCapture, planTemperature } from '../../src/domain/capture/capturePlan';
+import { formatNearestHour, roundCoordinates } from '../../src/domain/capture/captureRequest';
 import { createTemperature } from '../../src/domain/temperature';
 import { parseIsoTime } from '../../src/domain/time/zonedTime';
 import { buildAttack } from '../support/builders';

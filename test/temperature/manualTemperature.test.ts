@@ -1,4 +1,4 @@
-import { getInitialTempC, stepTemperature } from '../../src/domain/manualTemperature';
+import { getInitialTempC, stepTemperature } from '../../src/domain/capture/manualTemperature';
 import { createTemperature, formatTemperature } from '../../src/domain/temperature';
 import { setManualTemperature } from '../../src/services/temperature/setManualTemperature';
 import { buildAttack } from '../support/builders';

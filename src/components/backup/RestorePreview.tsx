@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { createZonedTime } from '../../domain/time/timeZone';
 import { getLocalDay } from '../../domain/time/zonedTime';
+import type { ChosenBackup } from '../../hooks/backup/useRestore';
 import { useDateFormatter } from '../../hooks/useEnvironment';
-import type { ChosenBackup } from '../../hooks/useRestore';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { InlineMessage } from '../common/InlineMessage';

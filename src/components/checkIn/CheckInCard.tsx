@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { EpochDay } from '../../domain/time/calendar';
+import { useCheckInAnswer } from '../../hooks/checkIn/useCheckInAnswer';
+import { useCheckInDay } from '../../hooks/checkIn/useCheckInDay';
 import { useAction } from '../../hooks/useAction';
-import { useCheckInAnswer } from '../../hooks/useCheckInAnswer';
-import { useCheckInDay } from '../../hooks/useCheckInDay';
 import { useToday } from '../../hooks/useEnvironment';
 import { useServices } from '../../hooks/useServices';
 import { type CheckInAnswer, dismissCheckIn } from '../../services/checkIns';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { EpochDay } from '../../domain/time/calendar';
-import { useCheckInAnswer } from '../../hooks/useCheckInAnswer';
+import { useCheckInAnswer } from '../../hooks/checkIn/useCheckInAnswer';
 import { useToday } from '../../hooks/useEnvironment';
 import { useSetting } from '../../hooks/useSettings';
 import type { CheckInAnswer } from '../../services/checkIns';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { useReminderSwitch } from '../../hooks/useReminderSwitch';
+import { useReminderSwitch } from '../../hooks/checkIn/useReminderSwitch';
 import { useSetting } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';

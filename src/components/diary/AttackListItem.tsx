@@ -37,6 +37,7 @@ export const AttackListItem = memo(function AttackListItem({
     duration,
     ...attack.colors.map((color) => COLOR_LABELS[color]),
     tempC !== null && formatTemperature(tempC, unit),
+    attack.temperature.status === 'pending' && 'temperature pending',
     attack.incomplete && 'Incomplete',
   ];
 

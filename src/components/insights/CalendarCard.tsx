@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/layout';
 import type { CalendarMonth, DayStatus } from '../../domain/insights/calendarMonth';
 import { sumBy } from '../../domain/insights/statistics';
 import { formatCount } from '../../domain/text';
-import { useCalendar } from '../../hooks/useCalendar';
+import { useCalendar } from '../../hooks/insights/useCalendar';
 import { useDateFormatter } from '../../hooks/useEnvironment';
 import { useSetting } from '../../hooks/useSettings';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { MIN_CHART_ATTACK_COUNT } from '../../domain/insights/insights';
-import type { InsightsData } from '../../hooks/useInsights';
+import type { InsightsData } from '../../hooks/insights/useInsights';
 import { useSetting } from '../../hooks/useSettings';
 import { SectionHeader } from '../common/SectionHeader';
 import { AttackRateCard } from './AttackRateCard';

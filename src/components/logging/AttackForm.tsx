@@ -6,7 +6,7 @@ import { getSeverityColor } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { DURATION_BANDS, REWARM_BANDS } from '../../domain/attack';
 import type { ValidatedField } from '../../domain/logging/validation';
-import { AttackFormContext } from '../../hooks/useAttackForm';
+import { AttackFormContext } from '../../hooks/logging/useAttackForm';
 import { useServices } from '../../hooks/useServices';
 import type { AttackFormData } from '../../services/attacks/loadAttackForm';
 import { createAttackFormStore } from '../../stores/attackFormStore';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BAND_LABELS } from '../../domain/labels';
 import type { Answers } from '../../domain/logging/draft';
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Grid } from '../common/Grid';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ATTACK_COLORS } from '../../domain/attack';
 import { COLOR_LABELS } from '../../domain/labels';
 import { toggleColor } from '../../domain/logging/selection';
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Grid } from '../common/Grid';

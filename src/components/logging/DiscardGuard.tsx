@@ -2,9 +2,9 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { hasChanges } from '../../domain/logging/draft';
-import { useFormState, useFormStore } from '../../hooks/useAttackForm';
-import { useErrorToast } from '../../hooks/useToast';
+import { useFormState, useFormStore } from '../../hooks/logging/useAttackForm';
 import { useServices } from '../../hooks/useServices';
+import { useErrorToast } from '../../hooks/useToast';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
 /** Asks before Cancel, the back swipe or Android's back action drops unsaved input. */

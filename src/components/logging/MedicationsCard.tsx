@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { formatMedication, type Medication } from '../../domain/medication';
-import { useIdSelection } from '../../hooks/useIdSelection';
+import { useIdSelection } from '../../hooks/logging/useIdSelection';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { validateNotes } from '../../domain/logging/validation';
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { Card } from '../common/Card';
 import { TextField } from '../common/TextField';
 

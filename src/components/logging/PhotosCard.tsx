@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { MAX_PHOTO_COUNT, type Photo } from '../../domain/attack';
+import { useAnswer, useFormState } from '../../hooks/logging/useAttackForm';
 import { useAction } from '../../hooks/useAction';
-import { useAnswer, useFormState } from '../../hooks/useAttackForm';
 import type { PhotoOrigin } from '../../services/ports/photos';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

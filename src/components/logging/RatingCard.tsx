@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { Card } from '../common/Card';
 import { RatingScale } from '../common/RatingScale';
 

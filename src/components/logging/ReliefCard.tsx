@@ -9,7 +9,7 @@ import {
   type ReliefOutcome,
 } from '../../domain/attack';
 import { RELIEF_MEASURE_LABELS, RELIEF_OUTCOME_LABELS } from '../../domain/labels';
-import { useAnswer } from '../../hooks/useAttackForm';
+import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -7,7 +7,7 @@ import { formatColorSummary } from '../../domain/colorSummary';
 import { capitalizeText } from '../../domain/text';
 import { isCoarseZone } from '../../domain/zones';
 import { formatZoneSummary } from '../../domain/zoneSummary';
-import { useFormState } from '../../hooks/useAttackForm';
+import { useFormState } from '../../hooks/logging/useAttackForm';
 import { AppText } from '../common/AppText';
 import { TappableCard } from '../common/Card';
 import { Icon } from '../common/Icon';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ValidatedField } from '../../domain/logging/validation';
+import { useFormState, useFormStore } from '../../hooks/logging/useAttackForm';
 import { useAction } from '../../hooks/useAction';
 import { useTrackEvent } from '../../hooks/useAnalytics';
-import { useFormState, useFormStore } from '../../hooks/useAttackForm';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';

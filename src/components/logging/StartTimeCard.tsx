@@ -4,7 +4,7 @@ import type { Attack } from '../../domain/attack';
 import { isPresetAccurate, PRESET_AGES_MS, type StartPreset } from '../../domain/logging/startTime';
 import { createZonedTime } from '../../domain/time/timeZone';
 import { getLocalDay } from '../../domain/time/zonedTime';
-import { useAnswer, useFormState } from '../../hooks/useAttackForm';
+import { useAnswer, useFormState } from '../../hooks/logging/useAttackForm';
 import { useDateFormatter, useNow } from '../../hooks/useEnvironment';
 import { useServices } from '../../hooks/useServices';
 import { Card } from '../common/Card';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Attack } from '../../domain/attack';
-import { useAnswer, useFormState } from '../../hooks/useAttackForm';
-import type { TemperatureFormValues } from '../../hooks/usePlannedTemperature';
+import { useAnswer, useFormState } from '../../hooks/logging/useAttackForm';
+import type { TemperatureFormValues } from '../../hooks/temperature/usePlannedTemperature';
 import { ReplacementWarning } from '../temperature/ReplacementWarning';
 import { TemperatureFormCard } from '../temperature/TemperatureFormCard';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Trigger } from '../../domain/trigger';
-import { useIdSelection } from '../../hooks/useIdSelection';
+import { useIdSelection } from '../../hooks/logging/useIdSelection';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Grid } from '../common/Grid';

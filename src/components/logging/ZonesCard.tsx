@@ -4,7 +4,7 @@ import { toggleZones } from '../../domain/logging/selection';
 import { capitalizeText } from '../../domain/text';
 import { FACE_ZONES, listGroupZones, SIDES, type Zone } from '../../domain/zones';
 import { formatZone } from '../../domain/zoneSummary';
-import { useAnswer, useFormState } from '../../hooks/useAttackForm';
+import { useAnswer, useFormState } from '../../hooks/logging/useAttackForm';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Grid } from '../common/Grid';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAttackNow } from '../../hooks/useAttackNow';
+import { useAttackNow } from '../../hooks/quickLog/useAttackNow';
 import { Button } from '../common/Button';
 
 export function AttackNowButton(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { InProgressAttack } from '../../hooks/useInProgressAttack';
+import type { InProgressAttack } from '../../hooks/quickLog/useInProgressAttack';
 import { Card } from '../common/Card';
 import { BandQuestion } from './BandQuestion';
 import { RunningTimer } from './RunningTimer';

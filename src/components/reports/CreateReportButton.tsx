@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatFailureMessage } from '../../domain/errorMessages';
-import type { ReportJobState } from '../../hooks/useReportJob';
+import type { ReportJobState } from '../../hooks/reports/useReportJob';
 import { TimeoutError } from '../../services/scheduling';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ReportJobState } from '../../hooks/useReportJob';
+import type { ReportJobState } from '../../hooks/reports/useReportJob';
 import type { ReportProgress } from '../../services/reports/storeReport';
 import { EmptyState } from '../common/EmptyState';
 import { ProgressBar } from '../common/ProgressBar';

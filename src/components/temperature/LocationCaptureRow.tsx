@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { PERMISSION_DENIED_MESSAGE, PERMISSION_RATIONALE } from '../../domain/temperatureGuidance';
-import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
+import {
+  PERMISSION_DENIED_MESSAGE,
+  PERMISSION_RATIONALE,
+} from '../../domain/capture/temperatureGuidance';
+import { useCaptureAvailability } from '../../hooks/temperature/useCaptureAvailability';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { InlineMessage } from '../common/InlineMessage';
 import { ListRow } from '../common/ListRow';

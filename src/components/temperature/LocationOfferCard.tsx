@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { PERMISSION_OFFER, PERMISSION_RATIONALE } from '../../domain/temperatureGuidance';
-import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
+import { PERMISSION_OFFER, PERMISSION_RATIONALE } from '../../domain/capture/temperatureGuidance';
+import { useCaptureAvailability } from '../../hooks/temperature/useCaptureAvailability';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

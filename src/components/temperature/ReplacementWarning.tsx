@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatReplacementWarning } from '../../domain/temperatureGuidance';
+import { formatReplacementWarning } from '../../domain/capture/temperatureGuidance';
 import {
   type TemperatureFormValues,
   usePlannedTemperature,
-} from '../../hooks/usePlannedTemperature';
+} from '../../hooks/temperature/usePlannedTemperature';
 import { useSetting } from '../../hooks/useSettings';
 import { InlineMessage } from '../common/InlineMessage';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { findLatestTempC } from '../../data/temperatures';
-import { getInitialTempC } from '../../domain/manualTemperature';
+import { getInitialTempC } from '../../domain/capture/manualTemperature';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSettings';

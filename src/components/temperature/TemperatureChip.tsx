@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type AttackTemperature, formatTemperature } from '../../domain/temperature';
-import { useIsCaptureEnabled } from '../../hooks/useCaptureAvailability';
+import { useIsCaptureEnabled } from '../../hooks/temperature/useCaptureAvailability';
 import { useSetting } from '../../hooks/useSettings';
 import { Badge } from '../common/Badge';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Attack } from '../../domain/attack';
-import { describeTemperature } from '../../domain/temperatureGuidance';
-import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
+import { describeTemperature } from '../../domain/capture/temperatureGuidance';
+import { useCaptureAvailability } from '../../hooks/temperature/useCaptureAvailability';
 import { useNow } from '../../hooks/useEnvironment';
 import { useSetting } from '../../hooks/useSettings';
 import { Card } from '../common/Card';

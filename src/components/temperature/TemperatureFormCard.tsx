@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { describePlannedCapture, describeTemperature } from '../../domain/temperatureGuidance';
-import { useCaptureAvailability } from '../../hooks/useCaptureAvailability';
-import { useNow } from '../../hooks/useEnvironment';
+import {
+  describePlannedCapture,
+  describeTemperature,
+} from '../../domain/capture/temperatureGuidance';
+import { useCaptureAvailability } from '../../hooks/temperature/useCaptureAvailability';
 import {
   type TemperatureFormValues,
   usePlannedTemperature,
-} from '../../hooks/usePlannedTemperature';
+} from '../../hooks/temperature/usePlannedTemperature';
+import { useNow } from '../../hooks/useEnvironment';
 import { useSetting } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

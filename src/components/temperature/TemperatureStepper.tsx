@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { stepTemperature } from '../../domain/manualTemperature';
+import { stepTemperature } from '../../domain/capture/manualTemperature';
 import { formatTemperature } from '../../domain/temperature';
 import { useSetting } from '../../hooks/useSettings';
 import { type Step, Stepper } from '../common/Stepper';

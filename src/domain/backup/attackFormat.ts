@@ -12,7 +12,7 @@ import {
   RELIEF_OUTCOMES,
   REWARM_BANDS,
 } from '../attack';
-import { roundCoordinates } from '../captureRequest';
+import { roundCoordinates } from '../capture/captureRequest';
 import {
   type AttackTemperature,
   CAPTURE_FAILURES,

@@ -1,5 +1,5 @@
 import type { AttackFields } from '../attack';
-import type { CaptureContext } from '../capturePlan';
+import type { CaptureContext } from '../capture/capturePlan';
 import { createIncompleteAttack } from '../incompleteAttack';
 import { normalizeZones } from '../zones';
 import type { WatchEntry } from './entryMessage';

@@ -1,12 +1,12 @@
 import { findAttack } from '../../data/attackQueries';
 import { upsertAttacks } from '../../data/attackWrites';
 import { type Attack, createBlankAttack } from '../../domain/attack';
-import { type CaptureContext, planTemperature } from '../../domain/capturePlan';
+import { type CaptureContext, planTemperature } from '../../domain/capture/capturePlan';
 import { type Draft, rebaseDraft } from '../../domain/logging/draft';
 import { hasSpecificZone, normalizeZones } from '../../domain/zones';
-import { getCaptureContext } from '../captureContext';
 import type { Services } from '../dependencies';
 import { discardFiles, type StoredFileServices } from '../storedFiles';
+import { getCaptureContext } from '../temperature/captureContext';
 import { deleteDraft, getPhotoPaths } from './drafts';
 
 export type SaveServices = StoredFileServices & Pick<Services, 'clock' | 'temperatureSource'>;

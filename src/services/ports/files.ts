@@ -24,7 +24,7 @@ export interface FileStore {
   openWriter(filePath: string): Promise<ByteWriter>;
   /** Moves a temporary file of another port into the store, and creates parent directories. */
   importFile(temporaryUri: string, filePath: string): Promise<void>;
-  /** Does nothing when the file is absent. Also deletes its directory if that becomes empty. */
+  /** Does nothing when the file is absent. Also deletes a subdirectory that becomes empty. */
   deleteFile(filePath: string): Promise<void>;
   /** Deletes the temporary copies that pickers, the image encoder and the printer leave. */
   clearCache(): Promise<void>;

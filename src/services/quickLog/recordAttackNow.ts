@@ -4,10 +4,10 @@ import type { AttackFields } from '../../domain/attack';
 import { createIncompleteAttack } from '../../domain/incompleteAttack';
 import { isDuplicateTap, type QuickLog } from '../../domain/quickLog';
 import { deleteAttack } from '../attacks/deleteAttack';
-import { getCaptureContext } from '../captureContext';
 import { getCurrentTime } from '../currentTime';
 import type { Services } from '../dependencies';
 import type { StoredFileServices } from '../storedFiles';
+import { getCaptureContext } from '../temperature/captureContext';
 
 export interface RecordedAttack {
   isDuplicate: false;

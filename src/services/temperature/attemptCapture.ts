@@ -1,5 +1,5 @@
 import type { AttackFields } from '../../domain/attack';
-import { formatNearestHour, roundCoordinates } from '../../domain/captureRequest';
+import { formatNearestHour, roundCoordinates } from '../../domain/capture/captureRequest';
 import {
   type AttackTemperature,
   type CaptureFailure,

@@ -2,10 +2,10 @@ import { findAttack } from '../../data/attackQueries';
 import type { Sql } from '../../data/database';
 import { updateTemperature } from '../../data/temperatures';
 import type { AttackFields } from '../../domain/attack';
-import { planCancellation } from '../../domain/capturePlan';
+import { planCancellation } from '../../domain/capture/capturePlan';
 import type { AttackTemperature } from '../../domain/temperature';
-import { getCaptureContext } from '../captureContext';
 import type { Services } from '../dependencies';
+import { getCaptureContext } from './captureContext';
 
 export type TemperatureServices = Pick<Services, 'database' | 'clock' | 'temperatureSource'>;
 

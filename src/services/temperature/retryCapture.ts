@@ -1,8 +1,8 @@
 import { findAttack } from '../../data/attackQueries';
 import { listDeniedAttacks, updateTemperature } from '../../data/temperatures';
-import { MAX_CAPTURE_AGE_MS, planCapture } from '../../domain/capturePlan';
-import { getCaptureContext } from '../captureContext';
+import { MAX_CAPTURE_AGE_MS, planCapture } from '../../domain/capture/capturePlan';
 import { attemptCapture, type CaptureServices } from './attemptCapture';
+import { getCaptureContext } from './captureContext';
 import { cancelCaptureIfDue, type TemperatureServices } from './pendingCapture';
 
 /**

@@ -1,7 +1,7 @@
 import { findAttack } from '../../data/attackQueries';
 import { updateTemperature } from '../../data/temperatures';
-import { planTemperature } from '../../domain/capturePlan';
-import { getCaptureContext } from '../captureContext';
+import { planTemperature } from '../../domain/capture/capturePlan';
+import { getCaptureContext } from './captureContext';
 import type { TemperatureServices } from './pendingCapture';
 
 /** A null `manualTempC` removes the manual value, and returns the attack to automatic capture. */

@@ -5,9 +5,9 @@ import type { AttackFields } from '../../domain/attack';
 import { mergeWatchEntry } from '../../domain/watch/entryMerge';
 import { parseEntryMessage, type WatchEntry } from '../../domain/watch/entryMessage';
 import { encodeAckMessage } from '../../domain/watch/phoneMessages';
-import { getCaptureContext } from '../captureContext';
 import type { Services } from '../dependencies';
 import type { InboxMessage } from '../ports/watch';
+import { getCaptureContext } from '../temperature/captureContext';
 
 export type InboxServices = Pick<
   Services,

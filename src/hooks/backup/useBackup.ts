@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { detectBackgrounding } from '../../services/backgrounding';
+import { createBackup, type CreatedBackup, shareBackup } from '../../services/backup/createBackup';
+import { type Action, useAction } from '../useAction';
+import { useTrackEvent } from '../useAnalytics';
+import { useServices } from '../useServices';
+import { type BackupJob, useBackupJob } from './useBackupJob';
+
+export interface BackupFlow {
+  job: BackupJob;
+  /** The zip that this screen has made, which can be shared any number of times. */
+  backup: CreatedBackup | null;
+  createAction: Action<[]>;
+  shareAction: Action<[CreatedBackup]>;
+}
+
+export function useBackup(): BackupFlow {
+  const services = useServices();
+  const trackEvent = useTrackEvent();
+  const failureSummary = "Couldn't create the backup.";
+  const job = useBackupJob(failureSummary);
+  const [backup, setBackup] = useState<CreatedBackup | null>(null);
+
+  const shareAction = useAction(
+    (createdBackup: CreatedBackup) => shareBackup(services, createdBackup),
+    "Couldn't open sharing.",
+  );
+
+  const createAction = useAction(async () => {
+    const { result: createdBackup, wasBackgrounded } = await detectBackgrounding(
+      services.lifecycle,
+      () => job.run((onProgress) => createBackup(services, onProgress)),
+    );
+    setBackup(createdBackup);
+    if (!createdBackup) return;
+    trackEvent('action:create_backup');
+    services.playHaptic('success');
+    if (!wasBackgrounded) shareAction.run(createdBackup);
+  }, failureSummary);
+
+  return { job, backup, createAction, shareAction };
+}

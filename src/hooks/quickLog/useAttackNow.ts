@@ -1,0 +1,39 @@
+import {
+  type RecordedAttack,
+  recordAttackNow,
+  undoAttackNow,
+} from '../../services/quickLog/recordAttackNow';
+import { type Action, useAction } from '../useAction';
+import { useTrackEvent } from '../useAnalytics';
+import { useDateFormatter } from '../useEnvironment';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+/** `onLogged` runs once the attack is in the diary, which includes a duplicate tap. */
+export function useAttackNow(onLogged?: () => void): Action<[]> {
+  const services = useServices();
+  const showToast = useToast();
+  const trackEvent = useTrackEvent();
+  const { formatTime } = useDateFormatter();
+
+  const undoAction = useAction(async (recordedAttack: RecordedAttack) => {
+    await undoAttackNow(services, recordedAttack);
+    showToast({ tone: 'info', message: 'Attack removed' });
+  }, "Couldn't remove the attack.");
+
+  return useAction(async () => {
+    const result = await recordAttackNow(services);
+    if (result.isDuplicate) {
+      const time = formatTime(result.attack.startedAt);
+      showToast({ tone: 'info', message: `Already logged at ${time}` });
+    } else {
+      trackEvent('action:quick_log');
+      showToast({
+        tone: 'success',
+        message: 'Attack logged',
+        action: { label: 'Undo', onPress: () => undoAction.run(result) },
+      });
+    }
+    onLogged?.();
+  }, "Couldn't log the attack.");
+}

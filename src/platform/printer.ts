@@ -10,6 +10,8 @@ export const printer: Printer = {
       width: Math.round(width),
       height: Math.round(height),
       margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android's WebView otherwise applies the system font scale, which overflows the pages.
+      textZoom: 100,
     });
     // On iOS, expo-print resolves with an exception object when the web view returns no data.
     if (!uri) throw new Error('printToFileAsync resolved without a uri');

@@ -7,7 +7,6 @@ import {
   openFileReader,
   PICKED_FILE_CACHE_DIRECTORY,
 } from './files';
-import { holdPendingPhotos } from './pendingPhotos';
 
 /** The first 3 belong to expo-image-picker, expo-image-manipulator and expo-print. */
 const CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'Print', PICKED_FILE_CACHE_DIRECTORY];
@@ -39,10 +38,8 @@ export const fileStore: FileStore = {
     if (isInSubdirectory && directory.exists && directory.list().length === 0) directory.delete();
   },
   async clearCache() {
-    const retainedNames = (await holdPendingPhotos()).map((uri) => Paths.basename(uri));
     CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
       .flatMap((directory) => (directory.exists ? directory.list() : []))
-      .filter((entry) => !retainedNames.includes(entry.name))
       .forEach((entry) => entry.delete());
   },
 };

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -10,7 +11,6 @@ import type { PhotoPickResult, PhotoSource } from '../services/ports/photos';
 import { deleteIfPresent, getStoredFile } from './files';
 import { encodeJpeg } from './jpegEncoder';
 import { hasErrorCode } from './nativeErrors';
-import { takePendingPhotos } from './pendingPhotos';
 
 function convertPickerResult({ assets }: ImagePickerResult): PhotoPickResult {
   return assets === null || assets.length === 0
@@ -44,7 +44,11 @@ async function choosePhotos(maxCount: number): Promise<PhotoPickResult> {
 
 export const photoSource: PhotoSource = {
   pickPhotos: (origin, maxCount) => (origin === 'camera' ? takePhoto() : choosePhotos(maxCount)),
-  getPendingPhotoUris: takePendingPhotos,
+  async getPendingPhotoUris() {
+    const result = await getPendingResultAsync();
+    const assets = result !== null && 'assets' in result ? result.assets : null;
+    return (assets ?? []).map(({ uri }) => uri);
+  },
   async encodePhoto(temporaryUri, maxEdgePixels) {
     try {
       const { uri, width, height } = await encodeJpeg(temporaryUri, maxEdgePixels);

@@ -89,6 +89,14 @@ describe('pickPhotos', () => {
 });
 
 describe('getPendingPhotoUris', () => {
+  it('returns the photo that was taken while the activity was destroyed', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///a.jpg' }],
+    });
+    expect(await photoSource.getPendingPhotoUris()).toEqual(['file:///a.jpg']);
+  });
+
   it.each([null, { canceled: true, assets: null }, { code: 'ERR', message: 'failed' }])(
     'returns no URI for %j',
     async (result) => {

@@ -92,10 +92,22 @@ describe('zoned time', () => {
     ['Europe/London', '2026-07-06T00:30:15+01:00'],
     ['Asia/Kathmandu', '2026-07-06T05:15:15+05:45'],
     ['America/St_Johns', '2026-07-05T21:00:15-02:30'],
+    ['GMT+01:00', '2026-07-06T00:30:15+01:00'],
+    ['GMT-0330', '2026-07-05T20:00:15-03:30'],
+    ['Etc/GMT+1', '2026-07-05T22:30:15-01:00'],
   ])('takes the offset of %s at the instant', (timeZone, expectedTime) => {
     expect(formatIsoTime(createZonedTime(Date.parse('2026-07-05T23:30:15Z'), timeZone))).toBe(
       expectedTime,
     );
+  });
+
+  test('reads hour 24 from Intl as the start of the same day', () => {
+    const parts = Object.entries({ month: '7', day: '6', year: '2026', hour: '24', minute: '30' });
+    jest
+      .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+      .mockReturnValueOnce(parts.map(([type, value]) => ({ type, value })));
+    const time = createZonedTime(Date.parse('2026-07-05T23:30:00Z'), 'Europe/London');
+    expect(time.utcOffsetMinutes).toBe(60);
   });
 
   test.each([
@@ -111,6 +123,14 @@ describe('zoned time', () => {
 });
 
 describe('date formatter', () => {
+  test.each(['th-TH', 'en-US-u-fw-mon-mu-celsius', 'ja-JP-u-ca-japanese-x-lvariant-JP'])(
+    'shows the Gregorian year for the language tag %s',
+    (languageTag) => {
+      const formatter = createDateFormatter({ languageTag, uses24HourClock: true });
+      expect(formatter.formatDay(parseIsoDate('2026-01-18'), 'monthYear')).toContain('2026');
+    },
+  );
+
   test.each([
     [true, 5, '00:05'],
     [false, 5, '12:05 AM'],

@@ -48,16 +48,24 @@ function formatTwelveHourClock(minuteOfDay: number): string {
   return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
+/**
+ * Week and month arithmetic is Gregorian, whatever the locale's default calendar is. The calendar
+ * is in the tag, because Hermes on iOS does not translate the `calendar` option for Foundation.
+ * It replaces the device's own extensions, such as -u-fw-mon, since a tag has only one -u-.
+ */
+function createGregorianLanguageTag(languageTag: string): string {
+  return `${languageTag.replace(/-[a-z]-.*/i, '')}-u-ca-gregory`;
+}
+
 export function createDateFormatter(
   locale: Pick<DeviceLocale, 'languageTag' | 'uses24HourClock'>,
 ): DateFormatter {
+  const languageTag = createGregorianLanguageTag(locale.languageTag);
   const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   function formatDay(day: EpochDay, style: DateStyle): string {
-    formats[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
+    formats[style] ??= new Intl.DateTimeFormat(languageTag, {
       ...DATE_STYLES[style],
-      // Week and month arithmetic is Gregorian, whatever the locale's default calendar is.
-      calendar: 'gregory',
       timeZone: 'UTC',
     });
     return formats[style].format(day * DAY_MS);

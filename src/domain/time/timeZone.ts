@@ -1,5 +1,5 @@
 import { DAY_MS, type EpochDay, MINUTE_MS } from './calendar';
-import type { ZonedTime } from './zonedTime';
+import { parseUtcOffsetMatch, type ZonedTime } from './zonedTime';
 
 // Offsets come from Intl and a named time zone, because Date under Hermes can keep the previous
 // time zone until the app restarts. Constructing a DateTimeFormat is slow, hence the cache.
@@ -21,7 +21,13 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+/** A device can name a zone by its offset, such as GMT+01:00, which Intl rejects on Android. */
+const FIXED_OFFSET_ZONE_PATTERN = /^GMT([+-])(\d\d):?(\d\d)$/;
+
 function getUtcOffsetMinutes(epochMs: number, timeZone: string): number {
+  const fixedOffsetMatch = FIXED_OFFSET_ZONE_PATTERN.exec(timeZone);
+  if (fixedOffsetMatch) return parseUtcOffsetMatch(fixedOffsetMatch);
+
   const parts = getWallClockFormat(timeZone).formatToParts(epochMs);
   const readPart = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
@@ -29,7 +35,8 @@ function getUtcOffsetMinutes(epochMs: number, timeZone: string): number {
     readPart('year'),
     readPart('month') - 1,
     readPart('day'),
-    readPart('hour'),
+    // Hermes on Android treats h23 as h24, so the hour after midnight can read 24.
+    readPart('hour') % 24,
     readPart('minute'),
   );
   return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);

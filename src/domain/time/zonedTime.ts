@@ -35,6 +35,12 @@ export function formatIsoTime(time: ZonedTime): string {
   return `${wallClock}${sign}${formatHoursAndMinutes(Math.abs(time.utcOffsetMinutes))}`;
 }
 
+/** Returns the offset in minutes, from a match whose groups are the sign, hours and minutes. */
+export function parseUtcOffsetMatch([, sign, hours = '0', minutes = '0']: RegExpExecArray): number {
+  const offsetSize = Number(hours) * 60 + Number(minutes);
+  return sign === '-' ? 0 - offsetSize : offsetSize;
+}
+
 const UTC_OFFSET_PATTERN = /(?:Z|([+-])(\d\d):(\d\d))$/;
 
 /** Throws a RangeError unless `text` is an ISO 8601 date-time that ends in Z or an offset. */
@@ -44,7 +50,5 @@ export function parseIsoTime(text: string): ZonedTime {
   if (Number.isNaN(epochMs) || offsetMatch === null) {
     throw new RangeError(`time must be ISO 8601 with a UTC offset, received "${text}"`);
   }
-  const [, sign, hours = '0', minutes = '0'] = offsetMatch;
-  const offsetSize = Number(hours) * 60 + Number(minutes);
-  return { epochMs, utcOffsetMinutes: sign === '-' ? 0 - offsetSize : offsetSize };
+  return { epochMs, utcOffsetMinutes: parseUtcOffsetMatch(offsetMatch) };
 }

@@ -23,7 +23,8 @@ export function AppShell(): ReactElement {
         <QuickActionListener />
         <AppLockGate>
           <PortalProvider>
-            <View aria-hidden={isSheetOpen} style={styles.screens}>
+            {/* Without `collapsable`, hiding would move the native screens to a new parent view. */}
+            <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
               <RootNavigator />
             </View>
           </PortalProvider>

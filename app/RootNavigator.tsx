@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSetting } from '../src/hooks/useSettings';
 import { DayScreen } from './insights/DayScreen';
@@ -19,9 +20,14 @@ import { TabNavigator } from './tabs/TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26, a swipe anywhere goes back. A tap that slips, or paging, must not leave the screen.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 // No screen is a native modal, which would cover sheets, toasts and the app lock.
 export function RootNavigator(): ReactElement {
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
+  // react-native-screens animates the slide itself, without regard to Reduce Motion.
+  const formAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isDisclaimerAccepted ? (
@@ -30,13 +36,13 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen
             name="AttackForm"
             component={AttackFormScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={{ ...EDGE_SWIPE_OPTIONS, animation: formAnimation }}
           />
           <Stack.Screen name="AttackDetail" component={AttackDetailScreen} />
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}
-            options={{ animation: 'fade' }}
+            options={{ ...EDGE_SWIPE_OPTIONS, animation: 'fade' }}
           />
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="CreatePdf" component={CreatePdfScreen} />

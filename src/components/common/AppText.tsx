@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type ReactElement, type Ref, useEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
 import {
@@ -14,6 +14,18 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  ref?: Ref<Text>;
+}
+
+/** React Native's Text ignores `aria-live`, and iOS has no live regions. */
+function useChangeAnnouncement(liveText: string | undefined): void {
+  const previousText = useRef(liveText);
+  useEffect(() => {
+    if (liveText !== undefined && liveText !== previousText.current) {
+      AccessibilityInfo.announceForAccessibility(liveText);
+    }
+    previousText.current = liveText;
+  }, [liveText]);
 }
 
 export function AppText({
@@ -24,6 +36,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const { children, 'aria-live': liveMode } = textProps;
+  useChangeAnnouncement(
+    liveMode === 'polite' && typeof children === 'string' ? children : undefined,
+  );
   const { maxFontScale = DEFAULT_MAX_FONT_SCALE, ...font }: TextStyleToken = TEXT_STYLES[variant];
   return (
     <Text

@@ -52,6 +52,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >

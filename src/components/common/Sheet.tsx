@@ -4,8 +4,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, type Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/layout';
@@ -36,6 +36,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { overlayStore } = useRuntime();
+  const titleRef = useRef<Text>(null);
 
   useAndroidBack(onClose);
 
@@ -48,8 +49,15 @@ export function Sheet({
   }, [overlayStore]);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
+    if (Platform.OS !== 'ios') AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
+
+  // React Native does not tell VoiceOver that the layout changed, so its cursor would stay behind.
+  function focusTitle(snapIndex: number): void {
+    if (Platform.OS === 'ios' && snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
 
   return (
     <Portal>
@@ -66,17 +74,20 @@ export function Sheet({
         backgroundComponent={null}
         backdropComponent={isDismissible ? DismissingBackdrop : InertBackdrop}
         style={styles.sheet}
+        onChange={focusTitle}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            // A view that only affects layout is otherwise removed, along with its escape gesture.
+            collapsable={false}
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
             <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <AppText ref={titleRef} role="heading" variant="heading" style={styles.title}>
                 {title}
               </AppText>
               <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />

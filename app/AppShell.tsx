@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,10 +15,13 @@ import { ThemeProvider } from './ThemeProvider';
 
 /** The layers of the running app, from the bottom: screens, sheets, toasts and the lock. */
 export function AppShell(): ReactElement {
-  const isSheetOpen = useStore(useRuntime().overlayStore, (state) => state.openSheetCount > 0);
+  const { services, overlayStore } = useRuntime();
+  const appearance = useSetting('appearance');
+  const isSheetOpen = useStore(overlayStore, (state) => state.openSheetCount > 0);
   useBackgroundWork();
+  useEffect(() => services.setNativeAppearance(appearance), [appearance, services]);
   return (
-    <ThemeProvider appearance={useSetting('appearance')}>
+    <ThemeProvider appearance={appearance}>
       <NavigationRoot>
         <QuickActionListener />
         <AppLockGate>

@@ -21,7 +21,14 @@ export function createSqlJsConnection(database: Database): SqlConnection {
       const preparedStatement = database.prepare(statement, [...parameters]);
       try {
         const rows: Row[] = [];
-        while (preparedStatement.step()) rows.push(preparedStatement.getAsObject() as Row);
+        // getAsObject would decode the column names again for every row.
+        const columnNames = preparedStatement.getColumnNames();
+        while (preparedStatement.step()) {
+          const values = preparedStatement.get();
+          const row: Record<string, unknown> = {};
+          columnNames.forEach((name, index) => (row[name] = values[index]));
+          rows.push(row as Row);
+        }
         return rows;
       } finally {
         preparedStatement.free();

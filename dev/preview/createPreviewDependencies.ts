@@ -60,6 +60,7 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
     playHaptic: () => undefined,
     openSystemSettings: openPreviewSystemSettings,
     hideSplashScreen: () => undefined,
+    setNativeAppearance: () => undefined,
     clock: previewClock,
     lifecycle: previewLifecycle,
     disclaimerCache,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 
 import { watchModule } from '../../modules/mitten-watch';
 import type { AppDependencies } from '../services/dependencies';
@@ -37,6 +38,8 @@ export function createDeviceDependencies(providers: Providers): AppDependencies 
     playHaptic,
     openSystemSettings: openSettings,
     hideSplashScreen: hide,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     clock,
     lifecycle,
     disclaimerCache,

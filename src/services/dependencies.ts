@@ -1,5 +1,5 @@
 import type { Database, SqlConnection } from '../data/database';
-import type { DeviceLocale } from '../domain/settings';
+import type { Appearance, DeviceLocale } from '../domain/settings';
 import type { DatePicker } from './ports/datePicker';
 import type {
   Analytics,
@@ -25,6 +25,8 @@ export interface AppDependencies {
   playHaptic: (kind: HapticKind) => void;
   openSystemSettings: () => Promise<void>;
   hideSplashScreen: () => void;
+  /** Applies the setting to what the system draws, such as dialogs and scroll indicators. */
+  setNativeAppearance: (appearance: Appearance) => void;
   clock: Clock;
   lifecycle: AppLifecycle;
   disclaimerCache: DisclaimerCache;

@@ -70,7 +70,7 @@ test('lists the entries of a ZIP64 archive', async () => {
   };
   const zip = createZipWriter({ write, close: async () => undefined });
   for (let index = 0; index < 65_536; index += 1) {
-    await zip.addStoredEntry(String(index), async () => undefined);
+    await zip.addEntry(String(index), async () => undefined);
   }
   await zip.finishArchive();
 

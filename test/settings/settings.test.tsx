@@ -24,14 +24,23 @@ test.each([
   expect(await device.runSql(getSettings)).toMatchObject(expectedSettings);
 });
 
+test('passes the chosen appearance to the system', async () => {
+  const device = await openSettings();
+
+  await pressButton(/^Appearance/);
+  await press('radio', 'Dark');
+
+  expect(device.setNativeAppearance).toHaveBeenLastCalledWith('dark');
+});
+
 test('a failed write shows an error and keeps the stored value', async () => {
   const device = await openSettings();
   device.failStatements(/INSERT INTO settings/);
 
-  await press('switch', 'Anonymous usage data');
+  await press('switch', 'Usage data');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save that setting/);
-  expect(screen.getByRole('switch', { name: 'Anonymous usage data' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Usage data' })).toBeChecked();
 });
 
 test('an open sheet hides the screen from screen readers', async () => {
@@ -51,7 +60,7 @@ describe('analytics', () => {
 
   test('records nothing after the opt-out', async () => {
     const device = await openSettings();
-    await press('switch', 'Anonymous usage data');
+    await press('switch', 'Usage data');
     device.analytics.track.mockClear();
 
     await openTab('Diary');

@@ -92,6 +92,7 @@ export async function createTestDevice(options: DeviceOptions = {}) {
     playHaptic: jest.fn(),
     openSystemSettings: jest.fn(async () => undefined),
     hideSplashScreen: jest.fn(),
+    setNativeAppearance: jest.fn(),
     clock: createFakeClock(
       options.now ?? '2026-01-18T12:00:00Z',
       options.timeZone ?? 'Europe/London',

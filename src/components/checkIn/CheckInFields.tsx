@@ -55,7 +55,7 @@ export function CheckInFields({ answer, onChange, action }: CheckInFieldsProps):
         value={answer.score}
         onChange={(score) => onChange({ score })}
       />
-      <View aria-live="polite" style={styles.row}>
+      <View aria-live="polite" collapsable={false} style={styles.row}>
         <AppText variant="caption" color="textSecondary">
           0 is not at all, 10 is extremely
         </AppText>

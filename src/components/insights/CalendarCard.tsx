@@ -65,8 +65,8 @@ export function CalendarCard(): ReactElement {
               isFilled
               onPress={() => setMonthOffset(monthOffset - 1)}
             />
-            <View aria-live="polite" style={styles.titles}>
-              <AppText role="heading" variant="barTitle" align="center">
+            <View style={styles.titles}>
+              <AppText role="heading" aria-live="polite" variant="barTitle" align="center">
                 {formatDay(month.range.startDay, 'monthYear')}
               </AppText>
               <AppText variant="caption" color="textSecondary" align="center">

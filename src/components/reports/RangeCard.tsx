@@ -61,8 +61,10 @@ export function RangeCard({ preview, onChange, children }: RangeCardProps): Reac
         </View>
       )}
       {!isReversed && (
-        <View accessible aria-live="polite" style={styles.result}>
-          <AppText variant="heading">{formatCount(attackCount, 'attack')}</AppText>
+        <View accessible style={styles.result}>
+          <AppText aria-live="polite" variant="heading">
+            {formatCount(attackCount, 'attack')}
+          </AppText>
           <AppText variant="small" color="textSecondary">
             {formatRange(range)}
           </AppText>

@@ -8,8 +8,8 @@ export function AnalyticsRow(): ReactElement {
   return (
     <SwitchRow
       icon="pulse-outline"
-      title="Anonymous usage data"
-      description="This version collects and sends nothing. If a later one does, it will be screen and button names only, never your entries."
+      title="Usage data"
+      description="This version collects and sends nothing. If a later one does, it will be anonymous screen and button names only, never your entries."
       isOn={useSetting('analyticsOn')}
       onChange={(analyticsOn) => updateSettings({ analyticsOn })}
     />

@@ -19,12 +19,13 @@ export function TemperatureSummary({
 }: TemperatureSummaryProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View style={styles.summary}>
       <View style={styles.headline}>
         <View style={styles.tile}>
           <Icon name="thermometer-outline" size="lg" color="temperature" />
         </View>
         <AppText
+          aria-live="polite"
           variant={hasReading ? 'figure' : 'digit'}
           color={hasReading ? 'temperature' : 'textPrimary'}
         >

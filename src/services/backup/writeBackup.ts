@@ -47,7 +47,7 @@ async function addDiaryEntry(
   let writtenCount = 0;
   let byteCount = 0;
 
-  await zip.addCompressedEntry(DIARY_ENTRY_NAME, async (writeBytes) => {
+  await zip.addEntry(DIARY_ENTRY_NAME, async (writeBytes) => {
     function writeText(text: string): Promise<void> {
       const bytes = strToU8(text);
       byteCount += bytes.length;
@@ -88,7 +88,7 @@ function addTextEntries(
     const photos = await addDiaryEntry(zip, snapshot, exportedAtMs, (writtenCount) =>
       onProgress?.({ step: 'entries', fraction: writtenCount / attackCount / 2 }),
     );
-    await zip.addCompressedEntry(CSV_ENTRY_NAME, (writeBytes) =>
+    await zip.addEntry(CSV_ENTRY_NAME, (writeBytes) =>
       writeAttacksCsv(
         { database: snapshot },
         ALL_DAYS,
@@ -100,7 +100,7 @@ function addTextEntries(
   });
 }
 
-/** Returns the number of photos written. JPEG does not compress further, so they are stored. */
+/** Returns the number of photos written. */
 async function addPhotoEntries(
   zip: ZipWriter,
   files: FileStore,
@@ -111,7 +111,7 @@ async function addPhotoEntries(
   for (const [index, photo] of photos.entries()) {
     if (await files.hasFile(photo.filePath)) {
       await runAndClose(await files.openReader(photo.filePath), (reader) =>
-        zip.addStoredEntry(getPhotoEntryName(photo), createByteStream(reader)),
+        zip.addEntry(getPhotoEntryName(photo), createByteStream(reader)),
       );
       writtenCount += 1;
     }

@@ -1,16 +1,16 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 
 import type { ByteWriter } from '../ports/files';
 
-// Under an interpreter, higher levels cost much more time than they save bytes.
-const DEFLATE_LEVEL = 1;
+// Under an interpreter, compression triples the time of a backup, and JPEG does not shrink. Level 0
+// is preferred to the Store method, which some unzip tools refuse in a streamed archive.
+const DEFLATE_LEVEL = 0;
 
 type WriteContent = (writeBytes: (bytes: Uint8Array) => Promise<void>) => Promise<void>;
 
 /** Entries are added one at a time. fflate switches to ZIP64 above 4 GB or 65,535 entries. */
 export interface ZipWriter {
-  addCompressedEntry: (name: string, writeContent: WriteContent) => Promise<void>;
-  addStoredEntry: (name: string, writeContent: WriteContent) => Promise<void>;
+  addEntry: (name: string, writeContent: WriteContent) => Promise<void>;
   /** Writes the central directory, without which the archive is invalid. */
   finishArchive: () => Promise<void>;
 }
@@ -29,10 +29,8 @@ export function createZipWriter(writer: ByteWriter): ZipWriter {
     for (const chunk of pendingChunks.splice(0)) await writer.write(chunk);
   }
 
-  async function addEntry(
-    entry: ZipDeflate | ZipPassThrough,
-    writeContent: WriteContent,
-  ): Promise<void> {
+  async function addEntry(name: string, writeContent: WriteContent): Promise<void> {
+    const entry = new ZipDeflate(name, { level: DEFLATE_LEVEL });
     zip.add(entry);
     await writeContent((bytes) => {
       entry.push(bytes);
@@ -43,9 +41,7 @@ export function createZipWriter(writer: ByteWriter): ZipWriter {
   }
 
   return {
-    addCompressedEntry: (name, writeContent) =>
-      addEntry(new ZipDeflate(name, { level: DEFLATE_LEVEL }), writeContent),
-    addStoredEntry: (name, writeContent) => addEntry(new ZipPassThrough(name), writeContent),
+    addEntry,
     finishArchive() {
       zip.end();
       return flushChunks();

@@ -1,8 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { isRangeReversed } from '../../src/domain/reports/reportRange';
 import type { DeviceLocale } from '../../src/domain/settings';
-import { type DayRange, parseIsoDate } from '../../src/domain/time/calendar';
+import { type DayRange, isEmptyRange, parseIsoDate } from '../../src/domain/time/calendar';
 
 const USAGE =
   'usage: npm run report -- --input FILE --from YYYY-MM-DD --to YYYY-MM-DD --output-directory DIR [--region GB]';
@@ -34,7 +33,7 @@ export function parseReportArguments(args: string[]): ReportArguments {
 
   const inputPath = getValue('input');
   const range = { startDay: parseIsoDate(getValue('from')), endDay: parseIsoDate(getValue('to')) };
-  if (isRangeReversed(range)) {
+  if (isEmptyRange(range)) {
     throw new RangeError(`--from must not be after --to, received ${values.from} and ${values.to}`);
   }
   if (!/^[A-Z]{2}$/.test(values.region)) {

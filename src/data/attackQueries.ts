@@ -1,11 +1,13 @@
 import type { Attack, AttackFields } from '../domain/attack';
 import type { DayRange, EpochDay } from '../domain/time/calendar';
-import { getLocalDay } from '../domain/time/zonedTime';
+import { getLocalDay, type ZonedTime } from '../domain/time/zonedTime';
 import { type AttackRow, decodeAttackRow } from './attackRows';
 import type { Sql, SqlValue } from './database';
 import { selectValue } from './statements';
 
 type AttackChildren = Omit<Attack, keyof AttackFields>;
+
+export const NEWEST_FIRST = 'ORDER BY local_day DESC, started_at_ms DESC, id DESC';
 
 const CHILDREN_JSON = `json_object(
   'reliefEntries', json((
@@ -57,6 +59,12 @@ export async function findAttack(sql: Sql, attackId: string): Promise<Attack | n
   return attack ?? null;
 }
 
+export function listAttacksById(sql: Sql, attackIds: readonly string[]): Promise<Attack[]> {
+  return selectAttacks(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(attackIds),
+  ]);
+}
+
 const BATCH_SIZE = 500;
 
 /** Returns the next batch of attacks in `range`, oldest first. An empty batch marks the end. */
@@ -99,11 +107,42 @@ export function findFirstAttackDay(sql: Sql): Promise<EpochDay | null> {
   return selectValue<number>(sql, 'SELECT min(local_day) FROM attacks');
 }
 
+export function findLastAttackDay(sql: Sql): Promise<EpochDay | null> {
+  return selectValue<number>(sql, 'SELECT max(local_day) FROM attacks');
+}
+
+/** Returns the first day of the `limit` newest attacks in `range`, or null when it has none. */
+export function findNewestAttacksStartDay(
+  sql: Sql,
+  range: DayRange,
+  limit: number,
+): Promise<EpochDay | null> {
+  return selectValue<number>(
+    sql,
+    `SELECT min(local_day) FROM
+       (SELECT local_day FROM attacks WHERE local_day BETWEEN ? AND ? ${NEWEST_FIRST} LIMIT ?)`,
+    [range.startDay, range.endDay, limit],
+  );
+}
+
 /** Returns the first day that has an attack or a check-in. */
 export function findFirstEntryDay(sql: Sql): Promise<EpochDay | null> {
   return selectValue<number>(
     sql,
     `SELECT min(day) FROM
        (SELECT min(local_day) AS day FROM attacks UNION ALL SELECT min(day) FROM check_ins)`,
+  );
+}
+
+/** Returns the day of the first attack or check-in after `time`. Both searches use an index. */
+export function findFirstEntryDayAfter(sql: Sql, time: ZonedTime): Promise<EpochDay | null> {
+  const day = getLocalDay(time);
+  return selectValue<number>(
+    sql,
+    `SELECT min(day) FROM (
+       SELECT min(local_day) AS day FROM attacks WHERE local_day >= ? AND started_at_ms > ?
+       UNION ALL
+       SELECT min(day) FROM check_ins WHERE day >= ? AND updated_at_ms > ?)`,
+    [day, time.epochMs, day, time.epochMs],
   );
 }

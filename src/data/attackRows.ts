@@ -43,7 +43,7 @@ export function encodeMask<Value>(values: readonly Value[], allValues: readonly 
   return values.reduce((mask, value) => mask | (1 << allValues.indexOf(value)), 0);
 }
 
-export function decodeMask<Value>(mask: number, allValues: readonly Value[]): Value[] {
+function decodeMask<Value>(mask: number, allValues: readonly Value[]): Value[] {
   return allValues.filter((_, index) => (mask & (1 << index)) !== 0);
 }
 

@@ -1,7 +1,7 @@
 import type { CheckIn } from '../domain/checkIn';
 import type { DayRange, EpochDay } from '../domain/time/calendar';
 import type { Sql } from './database';
-import { insertRows } from './statements';
+import { insertRows, selectValue } from './statements';
 
 interface CheckInRow {
   day: number;
@@ -26,6 +26,10 @@ export async function listCheckIns(sql: Sql, range: DayRange): Promise<CheckIn[]
 export async function findCheckIn(sql: Sql, day: EpochDay): Promise<CheckIn | null> {
   const [checkIn] = await listCheckIns(sql, { startDay: day, endDay: day });
   return checkIn ?? null;
+}
+
+export async function countCheckIns(sql: Sql): Promise<number> {
+  return (await selectValue<number>(sql, 'SELECT count(*) FROM check_ins')) ?? 0;
 }
 
 export async function upsertCheckIns(sql: Sql, checkIns: readonly CheckIn[]): Promise<void> {

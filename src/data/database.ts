@@ -32,6 +32,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
+export type DatabaseReader = Pick<Database, 'read'>;
+
 export async function runTransaction<Result>(sql: Sql, task: SqlTask<Result>): Promise<Result> {
   await sql.execute('BEGIN IMMEDIATE');
   try {

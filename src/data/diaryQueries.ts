@@ -1,10 +1,8 @@
 import type { AttackFields } from '../domain/attack';
 import type { EpochDay } from '../domain/time/calendar';
-import { getSortKey, selectAttackFields } from './attackQueries';
+import { getSortKey, NEWEST_FIRST, selectAttackFields } from './attackQueries';
 import type { Sql } from './database';
 import { selectValue } from './statements';
-
-export const NEWEST_FIRST = 'ORDER BY local_day DESC, started_at_ms DESC, id DESC';
 
 export interface DiaryPageRequest {
   incompleteOnly: boolean;

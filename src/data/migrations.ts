@@ -1,5 +1,6 @@
 import { runTransaction, type Sql } from './database';
 import { SCHEMA_V1 } from './schema';
+import { selectValue } from './statements';
 
 /** The script at index n upgrades schema version n to n + 1. Append only. */
 const MIGRATIONS: readonly string[] = [SCHEMA_V1];
@@ -13,8 +14,7 @@ export class NewerSchemaError extends Error {
 
 /** Applies all outstanding migrations in one transaction, so a failure changes nothing. */
 export async function migrateSchema(sql: Sql, migrations = MIGRATIONS): Promise<void> {
-  const [row] = await sql.select<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
+  const storedVersion = (await selectValue<number>(sql, 'PRAGMA user_version')) ?? 0;
   if (storedVersion > migrations.length) {
     throw new NewerSchemaError(storedVersion, migrations.length);
   }

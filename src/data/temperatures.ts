@@ -5,7 +5,7 @@ import { encodeTemperature } from './attackRows';
 import type { Sql } from './database';
 import { selectValue } from './statements';
 
-/** The newest request comes first, because its user is the most likely to be watching. */
+/** The newest request comes first, because it is the most likely to be on screen. */
 export function listPendingAttacks(sql: Sql): Promise<AttackFields[]> {
   return selectAttackFields(
     sql,

@@ -29,6 +29,15 @@ export async function listWatchEntryIds(sql: Sql, startDay: EpochDay): Promise<s
      UNION ALL SELECT id FROM deleted_watch_entries WHERE local_day >= ?`,
     [startDay, startDay],
   );
-  // Sorting in SQL would make SQLite walk the whole primary key in place of attacks_by_time.
+  // Sorting in SQL would make SQLite scan the whole primary key instead of attacks_by_time.
   return rows.map((row) => row.id).sort();
+}
+
+export async function removeDeletedWatchEntries(
+  sql: Sql,
+  attackIds: readonly string[],
+): Promise<void> {
+  await sql.run('DELETE FROM deleted_watch_entries WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(attackIds),
+  ]);
 }

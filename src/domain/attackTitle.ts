@@ -9,7 +9,7 @@ export function formatAttackTitle(attack: Pick<AttackFields, 'zones' | 'incomple
 
 const MAX_ROW_TITLE_LENGTH = 26;
 
-/** Like `formatAttackTitle`, but counts the digits when their names would overfill a list row. */
+/** Like `formatAttackTitle`, but counts the digits when their names would overflow a list row. */
 export function formatAttackRowTitle(attack: Pick<AttackFields, 'zones' | 'incomplete'>): string {
   const title = formatAttackTitle(attack);
   return title.length <= MAX_ROW_TITLE_LENGTH ? title : formatBriefZoneSummary(attack.zones);

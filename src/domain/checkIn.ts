@@ -1,6 +1,6 @@
 import type { EpochDay } from './time/calendar';
 
-/** One day's answer to how much Raynaud's got in the way. */
+/** One day's rating of the impact of Raynaud's. */
 export interface CheckIn {
   day: EpochDay;
   /** The daily score, 0 to 10. */

@@ -7,7 +7,7 @@ const NIGHT_END_MINUTE = 4 * 60;
 
 /**
  * Returns the day that the Diary asks about at `now`, or null when it does not ask. After midnight
- * it is still the previous day, so an answer at a late bedtime is filed under the day it rates.
+ * it is still the previous day, so a late answer is stored under the day that it rates.
  */
 export function getCheckInDay(
   now: ZonedTime,

@@ -15,7 +15,7 @@ export interface Medication {
   updatedAtMs: number;
 }
 
-function createTextSchema(fieldLabel: string): z.ZodString {
+function createMedicationTextSchema(fieldLabel: string): z.ZodString {
   return z
     .string()
     .trim()
@@ -25,8 +25,11 @@ function createTextSchema(fieldLabel: string): z.ZodString {
     );
 }
 
-export const medicationNameSchema = createTextSchema('name').min(1, "Enter the medication's name.");
-export const medicationDoseSchema = createTextSchema('dose');
+const medicationNameSchema = createMedicationTextSchema('name').min(
+  1,
+  "Enter the medication's name.",
+);
+const medicationDoseSchema = createMedicationTextSchema('dose');
 
 export const medicationInputSchema = z
   .object({

@@ -37,3 +37,10 @@ export const triggerLabelSchema = z
 export function getTriggerKey(label: string): string {
   return label.trim().normalize('NFC').toLowerCase();
 }
+
+export function findTriggerByLabel(
+  triggers: readonly Trigger[],
+  label: string,
+): Trigger | undefined {
+  return triggers.find((trigger) => getTriggerKey(trigger.label) === getTriggerKey(label));
+}

@@ -19,7 +19,7 @@ export function formatZone(zone: Zone): string {
 }
 
 /** "index", "big" */
-export function formatShortDigit(digit: Digit): string {
+function formatShortDigit(digit: Digit): string {
   return digit.replace(/_(finger|toe)$/, '');
 }
 

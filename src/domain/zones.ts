@@ -1,14 +1,8 @@
 export const SIDES = ['left', 'right'] as const;
 export type Side = (typeof SIDES)[number];
 
-export const FINGERS = [
-  'thumb',
-  'index_finger',
-  'middle_finger',
-  'ring_finger',
-  'little_finger',
-] as const;
-export const TOES = ['big_toe', 'second_toe', 'third_toe', 'fourth_toe', 'little_toe'] as const;
+const FINGERS = ['thumb', 'index_finger', 'middle_finger', 'ring_finger', 'little_finger'] as const;
+const TOES = ['big_toe', 'second_toe', 'third_toe', 'fourth_toe', 'little_toe'] as const;
 export type Digit = (typeof FINGERS)[number] | (typeof TOES)[number];
 export type DigitZone = `${Side}_${Digit}`;
 

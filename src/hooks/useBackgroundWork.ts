@@ -7,7 +7,7 @@ import { startEnvironmentRefresh } from '../stores/environmentStore';
 import { useRuntime } from './useServices';
 import { useSetting } from './useSettings';
 
-/** Runs the work that belongs to no screen, for as long as the app runs. */
+/** Runs the workers that are independent of any screen, for the lifetime of the app. */
 export function useBackgroundWork(): void {
   const { services, environmentStore } = useRuntime();
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');

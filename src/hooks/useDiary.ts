@@ -27,7 +27,7 @@ export function useDiary(): Diary {
   const [isFilterOn, setIsFilterOn] = useState(false);
   // A reload covers all rows that were paged in, so that the list keeps its scroll position.
   const rowLimit = useRef(DIARY_PAGE_SIZE);
-  // Appended pages belong to one query result, and lapse when a reload replaces it.
+  // Appended pages belong to one query result, and are dropped when a reload replaces it.
   const [extension, setExtension] = useState<{ base: DiaryData; data: DiaryData }>();
 
   const query = useQuery(

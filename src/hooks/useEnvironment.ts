@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import type { DeviceLocale } from '../domain/settings';
 import type { EpochDay } from '../domain/time/calendar';
 import type { DateFormatter } from '../domain/time/dateFormatter';
 import { getLocalDay, type ZonedTime } from '../domain/time/zonedTime';
@@ -13,10 +12,6 @@ export function useNow(): ZonedTime {
 
 export function useToday(): EpochDay {
   return useStore(useRuntime().environmentStore, (environment) => getLocalDay(environment.now));
-}
-
-export function useLocale(): DeviceLocale {
-  return useStore(useRuntime().environmentStore, (environment) => environment.locale);
 }
 
 export function useDateFormatter(): DateFormatter {

@@ -16,7 +16,7 @@ export function useToast(): (toast: Toast) => void {
   );
 }
 
-/** The returned function logs `error`, and shows `summary` with a way forward. */
+/** The returned function logs `error`, and shows `summary` with the user's next step. */
 export function useErrorToast(): (error: unknown, summary: string) => void {
   const { logError } = useServices();
   const showToast = useToast();

@@ -1,12 +1,12 @@
 import { listAttackBatch } from '../data/attackQueries';
-import type { Database } from '../data/database';
+import type { DatabaseReader } from '../data/database';
 import type { Attack } from '../domain/attack';
 import type { DayRange } from '../domain/time/calendar';
 import { yieldToEventLoop } from './scheduling';
 
 /** Visits the attacks in `range`, oldest first, in batches of bounded size. */
 export async function visitAttackBatches(
-  database: Database,
+  database: DatabaseReader,
   range: DayRange,
   visitBatch: (attacks: Attack[]) => Promise<void> | void,
 ): Promise<void> {

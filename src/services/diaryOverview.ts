@@ -1,13 +1,14 @@
 import { countAttacksByDay, findFirstAttackDay } from '../data/attackQueries';
 import type { Sql } from '../data/database';
 import { countIncompleteAttacks } from '../data/diaryQueries';
+import { sumBy } from '../domain/math';
 import { DAYS_PER_WEEK, type EpochDay, listDays } from '../domain/time/calendar';
 
 export const MAX_INCOMPLETE_COUNT = 99;
 
 export interface DiaryOverview {
   hasAttacks: boolean;
-  /** MAX_INCOMPLETE_COUNT + 1 stands for any larger count. */
+  /** MAX_INCOMPLETE_COUNT + 1 represents any larger count. */
   incompleteCount: number;
   weekDays: { day: EpochDay; attackCount: number }[];
   weekAttackCount: number;
@@ -21,7 +22,7 @@ export async function loadDiaryOverview(sql: Sql, weekStartDay: EpochDay): Promi
   const firstAttackDay = await findFirstAttackDay(sql);
   const countsByDay = await countAttacksByDay(sql, { ...week, startDay: previousWeek.startDay });
   const getCount = (day: EpochDay): number => countsByDay.get(day) ?? 0;
-  const sumCounts = (days: EpochDay[]): number => days.reduce((sum, day) => sum + getCount(day), 0);
+  const sumCounts = (days: EpochDay[]): number => sumBy(days, getCount);
   const hasPreviousWeek = firstAttackDay !== null && firstAttackDay < weekStartDay;
 
   return {

@@ -18,7 +18,7 @@ export interface DiaryPage {
   hasMore: boolean;
 }
 
-/** A filtered page has no day counts, which would disagree with the rows below them. */
+/** A filtered page has no day counts, which would not match its rows. */
 export async function loadDiaryPage(sql: Sql, request: DiaryPageRequest): Promise<DiaryPage> {
   const attacks = await listDiaryPage(sql, request);
   const days = attacks.map((attack) => getLocalDay(attack.startedAt));

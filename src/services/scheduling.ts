@@ -1,3 +1,5 @@
+const BATCH_SIZE = 500;
+
 export class TimeoutError extends Error {
   constructor(timeoutMs: number) {
     super(`operation did not settle within ${timeoutMs} ms`);
@@ -16,6 +18,17 @@ export function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number
 /** Lets touches and rendering run between the batches of a long operation. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Visits `items` in batches of bounded size, and lets the UI render between them. */
+export async function visitBatches<Item>(
+  items: readonly Item[],
+  visitBatch: (batch: Item[], startIndex: number) => Promise<void> | void,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    await visitBatch(items.slice(startIndex, startIndex + BATCH_SIZE), startIndex);
+    await yieldToEventLoop();
+  }
 }
 
 /**

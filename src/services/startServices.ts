@@ -14,7 +14,7 @@ async function recoverInterruptedWork(services: Services): Promise<void> {
 export async function startServices(dependencies: AppDependencies): Promise<Services> {
   const database = await openDiary(await dependencies.openConnection(), dependencies.getLocale());
   const services: Services = { ...dependencies, ...trackSystemUi(dependencies), database };
-  // A failed clean-up must not keep the user from an intact diary.
+  // A failed clean-up must not fail the launch, since the diary is intact.
   await recoverInterruptedWork(services).catch(services.logError);
   return services;
 }

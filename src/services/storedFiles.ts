@@ -4,8 +4,13 @@ import {
   removeUnreferencedFiles,
 } from '../data/unreferencedFiles';
 import type { Services } from './dependencies';
+import { PHOTO_DIRECTORY } from './ports/files';
 
 export type StoredFileServices = Pick<Services, 'database' | 'files' | 'logError'>;
+
+export function formatPhotoPath(fileId: string): string {
+  return `${PHOTO_DIRECTORY}/${fileId}.jpg`;
+}
 
 /**
  * Call this before writing `filePaths`. Unless a photo or report row refers to a file by then, the
@@ -42,4 +47,19 @@ export async function discardFiles(
   await deleteUnreferencedFiles(services, (filePath) => candidates.has(filePath)).catch(
     services.logError,
   );
+}
+
+/** Stages `filePath` and runs `writeFile`. If that rejects, the file is discarded. */
+export async function writeStagedFile<Result>(
+  services: StoredFileServices,
+  filePath: string,
+  writeFile: () => Promise<Result>,
+): Promise<Result> {
+  await stageFiles(services, [filePath]);
+  try {
+    return await writeFile();
+  } catch (error) {
+    await discardFiles(services, [filePath]);
+    throw error;
+  }
 }

@@ -1,13 +1,6 @@
 import { listTriggers, upsertTriggers } from '../data/triggers';
-import { getTriggerKey, type Trigger, triggerLabelSchema } from '../domain/trigger';
+import { findTriggerByLabel, type Trigger, triggerLabelSchema } from '../domain/trigger';
 import type { Services } from './dependencies';
-
-export function findTriggerByLabel(
-  triggers: readonly Trigger[],
-  label: string,
-): Trigger | undefined {
-  return triggers.find((trigger) => getTriggerKey(trigger.label) === getTriggerKey(label));
-}
 
 /** Adds a trigger, or unarchives and returns the one that already has `label`. */
 export function addTrigger(

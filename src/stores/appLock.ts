@@ -80,7 +80,7 @@ export function createAppLock({
     if (!settingsStore.getState().appLockOn) return;
     isPromptDue = true;
     store.setState({ isLocked: true, hasFailed: false });
-    // The lock screen confirms only a quick action of the visit that follows.
+    // The lock screen confirms only a quick action that follows this lock.
     overlayStore.setState({ quickLoggedAtMs: null });
   }
 
@@ -106,7 +106,7 @@ export function createAppLock({
   function handleLifecycleState(state: LifecycleState): void {
     if (state === 'background') handleBackground();
     if (state === 'active') handleActive();
-    // This comes last, so that the cover never lifts before the lock is in place.
+    // This comes last, so that the privacy cover is never hidden before isLocked is set.
     store.setState({ isAppActive: state === 'active' });
   }
 

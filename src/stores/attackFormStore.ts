@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { deleteDraft, upsertDraft } from '../data/drafts';
 import { MAX_PHOTO_COUNT, type Photo } from '../domain/attack';
 import {
   type Answers,
@@ -13,10 +14,10 @@ import {
 import {
   type DraftErrors,
   findFirstInvalidField,
-  validateDraft,
   type ValidatedField,
+  validateDraft,
 } from '../domain/logging/validation';
-import { deleteDraft, discardDraft, upsertDraft } from '../services/attacks/drafts';
+import { discardDraft } from '../services/attacks/drafts';
 import type { AttackFormData } from '../services/attacks/loadAttackForm';
 import { importPhoto, type PhotoServices } from '../services/attacks/photos';
 import { saveAttack, type SaveOutcome, type SaveServices } from '../services/attacks/saveAttack';
@@ -30,7 +31,7 @@ type FormSource = Pick<AttackFormData, 'storedAttack' | 'storedDraft'>;
 
 export interface AttackFormState {
   draft: Draft;
-  /** True when the form opened with input from an earlier visit. */
+  /** True when the form opened with a stored draft that has changes. */
   isResumed: boolean;
   /** Null until the first validation. From then on it follows each change. */
   errors: DraftErrors | null;
@@ -55,7 +56,7 @@ function openDraft(services: FormServices, { storedAttack, storedDraft }: FormSo
   return storedDraft ?? createNewDraft(services.createId(), getCurrentTime(services.clock));
 }
 
-/** The state of one open log form. Each change is persisted, so that it survives a kill. */
+/** The state of one open log form. Each change is persisted, so that it survives termination. */
 export function createAttackFormStore(services: FormServices, source: FormSource): AttackFormStore {
   const initialDraft = openDraft(services, source);
   const isIncomplete = source.storedAttack?.incomplete ?? false;

@@ -5,6 +5,7 @@ import { createDateFormatter, type DateFormatter } from '../domain/time/dateForm
 import type { ZonedTime } from '../domain/time/zonedTime';
 import { getCurrentTime } from '../services/currentTime';
 import type { Services } from '../services/dependencies';
+import { subscribeToForeground } from '../services/lifecycle';
 import type { Unsubscribe } from '../services/ports/device';
 
 const REFRESH_INTERVAL_MS = 15_000;
@@ -41,9 +42,7 @@ export function startEnvironmentRefresh(
   const refreshStore = (): void =>
     store.setState((previous) => readEnvironment(services, previous));
   const timer = setInterval(refreshStore, REFRESH_INTERVAL_MS);
-  const unsubscribe = services.lifecycle.subscribe((state) => {
-    if (state === 'active') refreshStore();
-  });
+  const unsubscribe = subscribeToForeground(services.lifecycle, refreshStore);
   return () => {
     clearInterval(timer);
     unsubscribe();

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { upsertAttacks } from '../../src/data/attackWrites';
-import { lastBackupTimeState } from '../../src/data/backupQueries';
+import { lastBackupTimeState } from '../../src/data/backupState';
 import { upsertTriggers } from '../../src/data/triggers';
 import { createBackup, shareBackup } from '../../src/services/backup/createBackup';
 import { writeBackup } from '../../src/services/backup/writeBackup';

@@ -7,7 +7,7 @@ import { getSettings } from '../../src/data/settings';
 import { listTriggers } from '../../src/data/triggers';
 import type { Attack } from '../../src/domain/attack';
 import { encodeAttack } from '../../src/domain/backup/attackFormat';
-import { ALL_DAYS } from '../../src/domain/backup/backupDiary';
+import { ALL_DAYS } from '../../src/domain/time/calendar';
 import { visitAttackBatches } from '../../src/services/attackBatches';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { lastBackupTimeState } from '../../src/data/backupQueries';
+import { lastBackupTimeState } from '../../src/data/backupState';
 import { listReports } from '../../src/data/reports';
 import { getSettings } from '../../src/data/settings';
 import { createTestDevice, createTestServices, type TestDevice } from '../support/device';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createMemoryFileStore, getFileBytes } from '../../dev/node/memoryFileStore';
 import { createSqlJsConnection, createSqlJsDatabase } from '../../dev/node/sqlJsConnection';
 import { deleteAttackRow, upsertAttacks } from '../../src/data/attackWrites';
-import { lastBackupTimeState } from '../../src/data/backupQueries';
+import { lastBackupTimeState } from '../../src/data/backupState';
 import { upsertCheckIns } from '../../src/data/checkIns';
 import { upsertMedications } from '../../src/data/medications';
 import { openDatabase } from '../../src/data/openDatabase';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_PERIOD_COUNT } from '../../src/domain/insights/periods';
-import { sumBy } from '../../src/domain/insights/statistics';
+import { sumBy } from '../../src/domain/math';
 import { getWeekday, MINUTE_MS, WEEKDAYS } from '../../src/domain/time/calendar';
 import { formatIsoTime } from '../../src/domain/time/zonedTime';
 import { buildAttack, buildCheckIn, buildRange } from '../support/builders';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { calculateCorrelation, calculatePValue } from '../../src/domain/insights/correlation';
-import { sumBy } from '../../src/domain/insights/statistics';
 import { MAX_SCATTER_COLUMN_COUNT } from '../../src/domain/insights/temperatureInsights';
+import { sumBy } from '../../src/domain/math';
 import {
   convertFromCelsius,
   convertToCelsius,

@@ -1,5 +1,6 @@
+import { listDrafts } from '../../src/data/drafts';
 import { deleteAttack } from '../../src/services/attacks/deleteAttack';
-import { findResumableDraft, listDrafts } from '../../src/services/attacks/drafts';
+import { findResumableDraft } from '../../src/services/attacks/drafts';
 import { startServices } from '../../src/services/startServices';
 import { buildAttack, buildPhoto } from '../support/builders';
 import { createTestServices } from '../support/device';

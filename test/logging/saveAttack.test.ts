@@ -1,9 +1,9 @@
 import { upsertAttacks } from '../../src/data/attackWrites';
+import { listDrafts, upsertDraft } from '../../src/data/drafts';
 import { createEditDraft, createNewDraft, updateDraft } from '../../src/domain/logging/draft';
 import { createTemperature } from '../../src/domain/temperature';
 import { parseIsoTime } from '../../src/domain/time/zonedTime';
 import { deleteAttack } from '../../src/services/attacks/deleteAttack';
-import { listDrafts, upsertDraft } from '../../src/services/attacks/drafts';
 import { saveAttack } from '../../src/services/attacks/saveAttack';
 import { buildAttack } from '../support/builders';
 import { createTestServices } from '../support/device';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { lastBackupTimeState } from '../../data/backupQueries';
+import { lastBackupTimeState } from '../../data/backupState';
 import { getLocalDay } from '../../domain/time/zonedTime';
 import { useDateFormatter } from '../../hooks/useEnvironment';
 import { useQuery } from '../../hooks/useQuery';

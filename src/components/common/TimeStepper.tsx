@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { calculateModulo, MINUTES_PER_DAY } from '../../domain/time/calendar';
+import { calculateModulo } from '../../domain/math';
+import { MINUTES_PER_DAY } from '../../domain/time/calendar';
 import { useDateFormatter } from '../../hooks/useEnvironment';
 import { type Step, Stepper } from './Stepper';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { CalendarMonth, DayStatus } from '../../domain/insights/calendarMonth';
-import { sumBy } from '../../domain/insights/statistics';
+import { sumBy } from '../../domain/math';
 import { formatCount } from '../../domain/text';
 import { useCalendar } from '../../hooks/insights/useCalendar';
 import { useDateFormatter } from '../../hooks/useEnvironment';

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { BODY_DRAWING_SIZE, buildBodyChart } from '../../domain/charts/bodyChart';
 import { describeZones } from '../../domain/insights/findings';
 import type { Insights } from '../../domain/insights/insights';
-import { getCount, sumBy } from '../../domain/insights/statistics';
+import { getCount } from '../../domain/insights/statistics';
+import { sumBy } from '../../domain/math';
 import { capitalizeText, formatInteger } from '../../domain/text';
 import {
   FACE_ZONES,

@@ -2,12 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '../../constants/layout';
-import {
-  isRangeReversed,
-  RANGE_CHOICE_LABELS,
-  type RangeSelection,
-} from '../../domain/reports/reportRange';
+import { RANGE_CHOICE_LABELS, type RangeSelection } from '../../domain/reports/reportRange';
 import { formatCount } from '../../domain/text';
+import { isEmptyRange } from '../../domain/time/calendar';
 import { useDateFormatter, useToday } from '../../hooks/useEnvironment';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { RangePreview } from '../../services/reports/loadRangePreview';
@@ -29,7 +26,7 @@ export function RangeCard({ preview, onChange, children }: RangeCardProps): Reac
   const today = useToday();
   const { formatRange } = useDateFormatter();
   const { choices, selectedChoice, range, attackCount } = preview;
-  const isReversed = isRangeReversed(range);
+  const isReversed = isEmptyRange(range);
 
   return (
     <Card title="Dates">

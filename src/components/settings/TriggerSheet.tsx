@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { type Trigger, triggerLabelSchema } from '../../domain/trigger';
+import { findTriggerByLabel, type Trigger, triggerLabelSchema } from '../../domain/trigger';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { addTrigger, findTriggerByLabel, saveTrigger } from '../../services/triggers';
+import { addTrigger, saveTrigger } from '../../services/triggers';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';

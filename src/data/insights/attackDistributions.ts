@@ -1,6 +1,7 @@
 import { ATTACK_COLORS, DURATION_BANDS, REWARM_BANDS } from '../../domain/attack';
 import { type Insights, TIME_BLOCK_MINUTES } from '../../domain/insights/insights';
-import { type Distribution, findMedian, sumBy } from '../../domain/insights/statistics';
+import { type Distribution, findMedian } from '../../domain/insights/statistics';
+import { sumBy } from '../../domain/math';
 import { DAY_MS, type DayRange, MINUTE_MS, MINUTES_PER_DAY } from '../../domain/time/calendar';
 import { ZONES } from '../../domain/zones';
 import { encodeMask } from '../attackRows';

@@ -5,7 +5,8 @@ import {
   type ReliefOutcome,
 } from '../../domain/attack';
 import type { Insights, ReliefResult } from '../../domain/insights/insights';
-import { type Distribution, sumBy } from '../../domain/insights/statistics';
+import type { Distribution } from '../../domain/insights/statistics';
+import { sumBy } from '../../domain/math';
 import type { DayRange } from '../../domain/time/calendar';
 import type { Sql } from '../database';
 import { getRangeParameters, IN_RANGE } from './aggregates';

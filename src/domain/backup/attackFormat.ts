@@ -21,23 +21,23 @@ import {
   MIN_TEMP_C,
   TEMPERATURE_STATUSES,
 } from '../temperature';
-import { formatIsoTime } from '../time/zonedTime';
+import { formatIsoTime, formatUtcTime } from '../time/zonedTime';
 import { normalizeZones, ZONES } from '../zones';
 import {
-  createChoiceSchema,
+  booleanSchema,
+  createEnumSchema,
   createListSchema,
   createNumberSchema,
   createObjectSchema,
   createTextSchema,
   epochMsSchema,
-  flagSchema,
   idSchema,
   positiveIntegerSchema,
   ratingSchema,
   zonedTimeSchema,
 } from './fieldSchemas';
 
-const colorsSchema = createListSchema(createChoiceSchema(ATTACK_COLORS)).refine(
+const colorsSchema = createListSchema(createEnumSchema(ATTACK_COLORS)).refine(
   (colors) => !colors.includes('none_noticed') || new Set(colors).size === 1,
   'must not combine none_noticed with a color',
 );
@@ -45,8 +45,8 @@ const colorsSchema = createListSchema(createChoiceSchema(ATTACK_COLORS)).refine(
 const reliefEntriesSchema = createListSchema(
   createObjectSchema({
     id: idSchema,
-    measure: createChoiceSchema(RELIEF_MEASURES),
-    outcome: createChoiceSchema(RELIEF_OUTCOMES),
+    measure: createEnumSchema(RELIEF_MEASURES),
+    outcome: createEnumSchema(RELIEF_OUTCOMES),
   }),
 ).refine(
   (entries) => new Set(entries.map((entry) => entry.measure)).size === entries.length,
@@ -66,20 +66,20 @@ const attackFieldsSchema = createObjectSchema({
   startedAt: zonedTimeSchema,
   createdAt: epochMsSchema,
   updatedAt: epochMsSchema,
-  source: createChoiceSchema(ATTACK_SOURCES),
-  incomplete: flagSchema,
+  source: createEnumSchema(ATTACK_SOURCES),
+  incomplete: booleanSchema,
   watchRevision: positiveIntegerSchema.nullish(),
   zones: createListSchema(z.literal(ZONES, 'must be a body area such as left_index_finger')),
   colors: colorsSchema,
-  durationBand: createChoiceSchema(DURATION_BANDS).nullable(),
-  rewarmBand: createChoiceSchema(REWARM_BANDS).nullable(),
+  durationBand: createEnumSchema(DURATION_BANDS).nullable(),
+  rewarmBand: createEnumSchema(REWARM_BANDS).nullable(),
   severity: ratingSchema.nullable(),
   numbness: ratingSchema.nullable(),
   functionLoss: ratingSchema.nullable(),
   notes: createTextSchema(MAX_NOTES_LENGTH),
   tempC: createNumberSchema(MIN_TEMP_C, MAX_TEMP_C).nullable(),
-  tempStatus: createChoiceSchema(TEMPERATURE_STATUSES),
-  tempFailure: createChoiceSchema(CAPTURE_FAILURES).nullish(),
+  tempStatus: createEnumSchema(TEMPERATURE_STATUSES),
+  tempFailure: createEnumSchema(CAPTURE_FAILURES).nullish(),
   tempRequestedAt: epochMsSchema.nullish(),
   lat: createNumberSchema(-90, 90).nullable(),
   lon: createNumberSchema(-180, 180).nullable(),
@@ -141,10 +141,6 @@ export const attackSchema = attackFieldsSchema.transform((fields): Attack => ({
   medicationIds: [...new Set(fields.medicationIds)],
   photos: fields.photos,
 }));
-
-export function formatUtcTime(epochMs: number): string {
-  return new Date(epochMs).toISOString();
-}
 
 export function getPhotoEntryName(photo: Photo): string {
   return `photos/${photo.id}.jpg`;

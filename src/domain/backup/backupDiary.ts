@@ -2,7 +2,6 @@ import type { Attack } from '../attack';
 import type { CheckIn } from '../checkIn';
 import type { Medication } from '../medication';
 import type { Settings } from '../settings';
-import type { DayRange } from '../time/calendar';
 import type { Trigger } from '../trigger';
 
 export const BACKUP_FORMAT = 'mitten-diary';
@@ -10,9 +9,6 @@ export const BACKUP_VERSION = 1;
 
 export const DIARY_ENTRY_NAME = 'diary.json';
 export const CSV_ENTRY_NAME = 'attacks.csv';
-
-/** Every day that a Date can represent, so that an entry dated in the future is included. */
-export const ALL_DAYS: DayRange = { startDay: -100_000_000, endDay: 100_000_000 };
 
 /** The app lock, the reminder switch and the disclaimer are bound to one device. */
 export type PortableSettings = Omit<Settings, 'appLockOn' | 'reminderOn' | 'disclaimerAccepted'>;

@@ -1,6 +1,6 @@
 import { formatFailureMessage } from '../errorMessages';
 
-/** A refusal that a retry cannot fix. Its message is written for the user and names the cause. */
+/** A validation error that a retry cannot fix. Its message is written for the user and names the cause. */
 export class BackupError extends Error {
   constructor(message: string, options?: ErrorOptions) {
     super(message, options);

@@ -5,11 +5,12 @@ import { MAX_MEDICATION_TEXT_LENGTH, type Medication } from '../medication';
 import { APPEARANCES, CONDITION_TYPES } from '../settings';
 import { TEMPERATURE_UNITS } from '../temperature';
 import { formatIsoDate, MINUTES_PER_DAY, WEEKDAYS } from '../time/calendar';
+import { formatUtcTime } from '../time/zonedTime';
 import { MAX_TRIGGER_LABEL_LENGTH } from '../trigger';
-import { formatUtcTime } from './attackFormat';
 import { BACKUP_FORMAT, BACKUP_VERSION, type BackupDiary } from './backupDiary';
 import {
-  createChoiceSchema,
+  booleanSchema,
+  createEnumSchema,
   createIntegerSchema,
   createListSchema,
   createNameSchema,
@@ -17,7 +18,6 @@ import {
   createTextSchema,
   daySchema,
   epochMsSchema,
-  flagSchema,
   idSchema,
   positiveIntegerSchema,
   ratingSchema,
@@ -29,13 +29,13 @@ export const versionSchema = z.object({ version: positiveIntegerSchema });
 
 /** Parsing strips every other key, which keeps the device-bound settings out in both directions. */
 const settingsSchema = createObjectSchema({
-  unit: createChoiceSchema(TEMPERATURE_UNITS),
-  weekStart: createChoiceSchema(WEEKDAYS),
-  locationOn: flagSchema,
-  conditionType: createChoiceSchema(CONDITION_TYPES).nullable(),
-  analyticsOn: flagSchema,
-  appearance: createChoiceSchema(APPEARANCES).optional(),
-  dailyScoreOn: flagSchema.optional(),
+  unit: createEnumSchema(TEMPERATURE_UNITS),
+  weekStart: createEnumSchema(WEEKDAYS),
+  locationOn: booleanSchema,
+  conditionType: createEnumSchema(CONDITION_TYPES).nullable(),
+  analyticsOn: booleanSchema,
+  appearance: createEnumSchema(APPEARANCES).optional(),
+  dailyScoreOn: booleanSchema.optional(),
   reminderMinuteOfDay: createIntegerSchema(0, MINUTES_PER_DAY - 1).optional(),
 });
 
@@ -52,15 +52,15 @@ export const documentSchema = z.object({
 export const triggerSchema = createObjectSchema({
   id: idSchema,
   label: createNameSchema(MAX_TRIGGER_LABEL_LENGTH),
-  builtIn: flagSchema,
-  archived: flagSchema,
+  builtIn: booleanSchema,
+  archived: booleanSchema,
 });
 
 export const medicationSchema = createObjectSchema({
   id: idSchema,
   name: createNameSchema(MAX_MEDICATION_TEXT_LENGTH),
   dose: createTextSchema(MAX_MEDICATION_TEXT_LENGTH).trim(),
-  active: flagSchema,
+  active: booleanSchema,
   startDate: daySchema.nullable().default(null),
   stopDate: daySchema.nullable().default(null),
   updatedAt: epochMsSchema.default(0),
@@ -79,7 +79,7 @@ export const medicationSchema = createObjectSchema({
 export const checkInSchema = createObjectSchema({
   date: daySchema,
   score: ratingSchema,
-  hasSore: flagSchema,
+  hasSore: booleanSchema,
   updatedAt: epochMsSchema,
 }).transform(({ date, updatedAt, ...fields }): CheckIn => ({
   ...fields,

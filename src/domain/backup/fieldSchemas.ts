@@ -3,15 +3,13 @@ import { z } from 'zod';
 import { MAX_RATING } from '../attack';
 import { countCharacters, formatInteger } from '../text';
 import { parseIsoDate } from '../time/calendar';
-import { parseIsoTime } from '../time/zonedTime';
+import { hasValidUtcOffset, parseIsoTime } from '../time/zonedTime';
 
 // Each message continues a sentence that starts with the field's name.
 
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
-
 export const idSchema = z.guid('must be a UUID').toLowerCase();
 
-export const flagSchema = z.boolean('must be true or false');
+export const booleanSchema = z.boolean('must be true or false');
 
 export const daySchema = z.iso.date('must be a date like 2026-01-31').transform(parseIsoDate);
 
@@ -24,10 +22,7 @@ export const epochMsSchema = isoTimeSchema.transform((text) => Date.parse(text))
 
 export const zonedTimeSchema = isoTimeSchema
   .transform(parseIsoTime)
-  .refine(
-    (time) => Math.abs(time.utcOffsetMinutes) <= MAX_UTC_OFFSET_MINUTES,
-    'must be within 18 hours of UTC',
-  );
+  .refine(hasValidUtcOffset, 'must be within 18 hours of UTC');
 
 export function createNumberSchema(min: number, max: number): z.ZodNumber {
   return z.number(`must be a number from ${min} to ${max}`).min(min).max(max);
@@ -41,7 +36,7 @@ export const positiveIntegerSchema = z.int('must be a whole number above 0').pos
 
 export const ratingSchema = createIntegerSchema(0, MAX_RATING);
 
-export function createChoiceSchema<Value extends string | number>(
+export function createEnumSchema<Value extends string | number>(
   values: readonly Value[],
 ): z.ZodLiteral<Value> {
   return z.literal(values, `must be one of ${values.join(', ')}`);

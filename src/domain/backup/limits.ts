@@ -3,11 +3,11 @@ import { BackupError } from './backupError';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export const MAX_ATTACK_COUNT = 100_000;
+const MAX_ATTACK_COUNT = 100_000;
 export const MAX_DIARY_BYTE_COUNT = 100 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 
-// Backup and restore run the same checks, so the app never writes a backup that it would refuse.
+// Backup and restore run the same checks, so the app never writes a backup that it would reject.
 
 export function checkAttackCount(attackCount: number): void {
   if (attackCount <= MAX_ATTACK_COUNT) return;

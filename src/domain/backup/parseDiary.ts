@@ -52,7 +52,7 @@ function formatAttackLocation(rawAttack: unknown, index: number): string {
   return date === undefined ? `attack ${index + 1}` : `attack ${index + 1} (${date})`;
 }
 
-/** Returns a function that refuses a value which it has received before. */
+/** Returns a function that throws for a value which it has received before. */
 function createUniquenessCheck(fieldName: string): (value: string, location: string) => void {
   const firstLocations = new Map<string, string>();
   return (value, location) => {
@@ -137,7 +137,7 @@ function createReferenceCheck(
   };
 }
 
-/** The parser remembers the attacks that it has seen, so call it once for each. */
+/** The parser records ids to detect duplicates, so call it once per attack. */
 export function createAttackParser(
   document: DiaryDocument,
 ): (rawAttack: unknown, index: number) => Attack {

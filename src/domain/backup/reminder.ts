@@ -2,14 +2,14 @@ import type { EpochDay } from '../time/calendar';
 
 const REMINDER_INTERVAL_DAYS = 30;
 
-export interface ReminderInput {
+export interface BackupReminderInput {
   today: EpochDay;
   /** The day of the oldest entry that no backup holds. */
   firstUncoveredDay: EpochDay | null;
   dismissedDay: EpochDay | null;
 }
 
-export function isBackupReminderDue(input: ReminderInput): boolean {
+export function isBackupReminderDue(input: BackupReminderInput): boolean {
   const hasIntervalPassed = (day: EpochDay): boolean => input.today - day >= REMINDER_INTERVAL_DAYS;
   return (
     input.firstUncoveredDay !== null &&

@@ -18,7 +18,7 @@ export function listRestoreChanges(summary: RestoreSummary): string[] {
   return summary.appliesSettings ? [...changes, 'Your settings'] : changes;
 }
 
-/** Returns one sentence for each cause of a photo being left out. */
+/** Returns one sentence for each cause of an omitted photo. */
 export function listPhotoProblems(summary: RestoreSummary): string[] {
   const causes: [number, string][] = [
     [summary.missingPhotoCount, 'missing from this file'],

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../time/calendar';
 import type { ZonedTime } from '../time/zonedTime';
 
 export const MAX_CAPTURE_AGE_MS = 6 * HOUR_MS;
-export const RETRY_PERIOD_MS = 24 * HOUR_MS;
+const RETRY_PERIOD_MS = 24 * HOUR_MS;
 const RECAPTURE_THRESHOLD_MS = HOUR_MS;
 
 export interface CaptureContext {
@@ -44,7 +44,7 @@ export function planCancellation(
 }
 
 /** True when moving `attack` to `startedAt` invalidates the result of its capture. */
-export function isRecaptureRequired(attack: Attack, startedAt: ZonedTime): boolean {
+function isRecaptureRequired(attack: Attack, startedAt: ZonedTime): boolean {
   return Math.abs(startedAt.epochMs - attack.startedAt.epochMs) > RECAPTURE_THRESHOLD_MS;
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../math';
 import {
   convertFromCelsius,
   convertToCelsius,
@@ -13,7 +14,7 @@ export function stepTemperature(tempC: number, degreeCount: number, unit: Temper
   // Rounds as formatTemperature does, so that a step starts from the displayed value.
   const displayedValue = Number(convertFromCelsius(tempC, unit).toFixed(0));
   const nextTempC = convertToCelsius(displayedValue + degreeCount, unit);
-  return Math.min(MAX_TEMP_C, Math.max(MIN_TEMP_C, nextTempC));
+  return clampValue(nextTempC, MIN_TEMP_C, MAX_TEMP_C);
 }
 
 /** Returns the stepper's first value, in °C. */

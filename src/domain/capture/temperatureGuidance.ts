@@ -14,7 +14,7 @@ export type CaptureAvailability =
 
 export type CaptureAction = 'request_permission' | 'open_settings' | 'retry';
 
-/** What a temperature card says, and the step towards an automatic reading that it offers. */
+/** The text of a temperature card, and the action that can obtain an automatic reading. */
 export interface TemperatureGuidance {
   headline: string;
   explanation: string;

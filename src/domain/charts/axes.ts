@@ -1,5 +1,5 @@
 import { MAX_RATING } from '../attack';
-import { sumBy } from '../insights/statistics';
+import { clampValue, sumBy } from '../math';
 import { formatInteger } from '../text';
 import type { ChartSize, Shape } from './shapes';
 
@@ -25,7 +25,7 @@ export interface AxisLabel {
   text: string;
 }
 
-/** Errs on the wide side for the system fonts, since no renderer's metrics are available. */
+/** Returns an upper bound for the system fonts, since no renderer's metrics are available. */
 export function estimateTextWidth(text: string, fontSize: number): number {
   const emCount = sumBy(Array.from(text), (character) =>
     character.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE ? 1 : 0.62,
@@ -56,7 +56,7 @@ export function createLabelShape(
   return { kind: 'text', ...label, y, fontSize, textAnchor, fill: 'textSecondary' };
 }
 
-/** `ticks` ascend from 0. `topInset` reserves room above the highest tick. */
+/** `ticks` ascend from 0. `topInset` reserves space above the highest tick. */
 export function createPlot(size: ChartSize, ticks: readonly number[], topInset = 0): Plot {
   const { width, height, fontSize } = size;
   const maxTick = Math.max(...ticks);
@@ -87,7 +87,7 @@ export function getColumnX(plot: Plot, index: number, columnCount: number): numb
 export function createAxisLabels({ size }: Plot, labels: readonly AxisLabel[]): Shape[] {
   const boxes = labels.map(({ x, text }) => {
     const halfWidth = estimateTextWidth(text, size.fontSize) / 2;
-    return { text, halfWidth, x: Math.max(halfWidth, Math.min(size.width - halfWidth, x)) };
+    return { text, halfWidth, x: clampValue(x, halfWidth, size.width - halfWidth) };
   });
 
   for (let stride = 1; stride <= boxes.length; stride += 1) {

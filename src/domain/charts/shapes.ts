@@ -53,7 +53,7 @@ export interface ChartTarget extends Point {
 }
 
 export interface Chart extends Drawing {
-  /** Stands in for the drawing in a screen reader. */
+  /** The accessible name of the drawing. */
   summary: string;
   /** Lines of the legend. They end with 1 line per medication mark, which has the user's text. */
   notes: string[];

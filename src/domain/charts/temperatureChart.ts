@@ -2,6 +2,7 @@ import { MAX_RATING } from '../attack';
 import type { Correlation } from '../insights/correlation';
 import { formatCorrelation } from '../insights/figures';
 import type { ScatterPoint, TemperatureInsights } from '../insights/insights';
+import { clampValue } from '../math';
 import { convertFromCelsius, formatTemperature, type TemperatureUnit } from '../temperature';
 import { formatCount, formatDecimal } from '../text';
 import { createAxisLabels, createPlot, createRoundTicks, RATING_TICKS } from './axes';
@@ -19,7 +20,7 @@ function getTrendEnds(
   tempsC: readonly number[],
 ): { tempC: number; severity: number }[] {
   return [Math.min(...tempsC), Math.max(...tempsC)].map((tempC) => {
-    const severity = Math.max(0, Math.min(MAX_RATING, intercept + slope * tempC));
+    const severity = clampValue(intercept + slope * tempC, 0, MAX_RATING);
     return { severity, tempC: (severity - intercept) / slope };
   });
 }

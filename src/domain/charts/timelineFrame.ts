@@ -1,7 +1,7 @@
 import type { MedicationMark } from '../insights/insights';
 import type { Period, Timeline } from '../insights/periods';
 import { formatMedication } from '../medication';
-import { countDays, type DayRange, DAYS_PER_WEEK } from '../time/calendar';
+import { countDays, type DayRange, DAYS_PER_WEEK, isDayInRange } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import { createAxisLabels, createPlot, getColumnX, type Plot } from './axes';
 import { createMedicationFlags, getFlagHeight } from './medicationFlags';
@@ -56,7 +56,7 @@ export function buildTimelineChart<Item extends Period>(
 ): Chart {
   const { originDay, periodDayCount, periods } = series.timeline;
   const marks = series.marks.filter(({ day }) =>
-    periods.some(({ range }) => range.startDay <= day && day <= range.endDay),
+    periods.some(({ range }) => isDayInRange(day, range)),
   );
   const plot = createPlot(size, series.ticks, marks.length > 0 ? getFlagHeight(size) : 0);
   const markPositions = marks.map(({ day }) =>

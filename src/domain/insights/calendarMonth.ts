@@ -1,7 +1,7 @@
+import { calculateModulo } from '../math';
 import {
-  calculateModulo,
-  DAYS_PER_WEEK,
   type DayRange,
+  DAYS_PER_WEEK,
   type EpochDay,
   getWeekday,
   type Weekday,

@@ -1,4 +1,4 @@
-import { sumBy } from './statistics';
+import { clampValue, sumBy } from '../math';
 
 export const MIN_CORRELATION_SAMPLE_COUNT = 5;
 const SIGNIFICANCE_LEVEL = 0.05;
@@ -74,7 +74,7 @@ export function calculateCorrelation(groups: readonly TemperatureGroup[]): Corre
 
   // Rounding can put the r of a perfect line just outside [−1, 1].
   const unclampedR = sumOfProducts / Math.sqrt(tempSumOfSquares * severitySumOfSquares);
-  const r = Math.max(-1, Math.min(1, unclampedR));
+  const r = clampValue(unclampedR, -1, 1);
   const slope = sumOfProducts / tempSumOfSquares;
   return {
     r,

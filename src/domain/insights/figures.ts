@@ -3,7 +3,6 @@ import { formatCount, formatDecimal, formatInteger } from '../text';
 import { countDays, MINUTES_PER_DAY } from '../time/calendar';
 import type { DateFormatter } from '../time/dateFormatter';
 import {
-  type AttackRate,
   type ComparisonWindow,
   type MedicationComparison,
   type ReliefResult,
@@ -11,7 +10,7 @@ import {
   type TemperatureInsights,
   TIME_BLOCK_MINUTES,
 } from './insights';
-import type { Mean } from './statistics';
+import type { AttackRate, Mean } from './statistics';
 
 // The Insights tab and the PDF both format their figures here.
 

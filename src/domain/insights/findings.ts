@@ -7,14 +7,19 @@ import { formatZone } from '../zoneSummary';
 import { MIN_CORRELATION_SAMPLE_COUNT } from './correlation';
 import { formatTimeBlock } from './figures';
 import type {
-  AttackRate,
   Insights,
   MedicationComparison,
   TemperatureInsights,
   UnavailableComparison,
 } from './insights';
 import { MIN_COMPARISON_DAY_COUNT } from './medicationPeriods';
-import { type Distribution, getMaxCount, listModes, type ValueCount } from './statistics';
+import {
+  type AttackRate,
+  type Distribution,
+  getMaxCount,
+  listModes,
+  type ValueCount,
+} from './statistics';
 
 // A finding describes the diary. It never advises, and never names a cause.
 
@@ -26,7 +31,7 @@ function joinNames(names: readonly string[]): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
-interface ModeWording<Value> {
+interface ModeTemplate<Value> {
   /** What a value is, as in "area". */
   noun: string;
   getName: (value: Value) => string;
@@ -35,7 +40,7 @@ interface ModeWording<Value> {
 
 function describeModes<Value>(
   counts: readonly ValueCount<Value>[],
-  { noun, getName, formatSentence }: ModeWording<Value>,
+  { noun, getName, formatSentence }: ModeTemplate<Value>,
 ): string {
   const modes = listModes(counts);
   const maxCount = getMaxCount(counts);

@@ -5,18 +5,12 @@ import type { Trigger } from '../trigger';
 import type { Zone } from '../zones';
 import type { Correlation } from './correlation';
 import type { Period, Timeline } from './periods';
-import type { Distribution, Mean } from './statistics';
+import type { AttackRate, Distribution, Mean } from './statistics';
 
 /** Charts need at least this many attacks in the range. */
 export const MIN_CHART_ATTACK_COUNT = 3;
 
 export const TIME_BLOCK_MINUTES = 180;
-
-export interface AttackRate {
-  range: DayRange;
-  attackCount: number;
-  attacksPerWeek: number;
-}
 
 export interface AttackPeriod extends Period {
   attackCount: number;
@@ -43,7 +37,7 @@ export interface TemperatureBand {
 export interface TemperatureInsights {
   /** The number of attacks that have both a temperature and a severity. */
   sampleCount: number;
-  /** Null stands for "not enough data". */
+  /** Null is displayed as "not enough data". */
   correlation: Correlation | null;
   points: ScatterPoint[];
   /** The bands that have attacks, coldest first. */

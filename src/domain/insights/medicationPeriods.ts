@@ -1,5 +1,5 @@
 import type { Medication } from '../medication';
-import type { DayRange, EpochDay } from '../time/calendar';
+import { type DayRange, type EpochDay, isDayInRange } from '../time/calendar';
 import type { MedicationMark, UnavailableComparison } from './insights';
 
 export const MIN_COMPARISON_DAY_COUNT = 14;
@@ -19,10 +19,7 @@ export function listMedicationMarks(
       { medication, kind: 'start' as const, day: medication.startDay },
       { medication, kind: 'stop' as const, day: medication.stopDay },
     ])
-    .filter(
-      (mark): mark is MedicationMark =>
-        mark.day !== null && range.startDay <= mark.day && mark.day <= range.endDay,
-    )
+    .filter((mark): mark is MedicationMark => mark.day !== null && isDayInRange(mark.day, range))
     .sort((first, second) => first.day - second.day);
 }
 

@@ -4,6 +4,8 @@ import {
   DAYS_PER_WEEK,
   type EpochDay,
   getWeekStartDay,
+  intersectRanges,
+  isEmptyRange,
   type Weekday,
 } from '../time/calendar';
 
@@ -26,18 +28,6 @@ export interface Timeline<Item extends Period = Period> {
   originDay: EpochDay;
   periodDayCount: number;
   periods: Item[];
-}
-
-export function isEmptyRange(range: DayRange): boolean {
-  return range.endDay < range.startDay;
-}
-
-/** The result is empty when the ranges do not overlap. */
-export function intersectRanges(first: DayRange, second: DayRange): DayRange {
-  return {
-    startDay: Math.max(first.startDay, second.startDay),
-    endDay: Math.min(first.endDay, second.endDay),
-  };
 }
 
 /** Counts the calendar weeks that have a day in `range`. */

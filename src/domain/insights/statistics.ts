@@ -1,9 +1,16 @@
+import { sumBy } from '../math';
 import { countDays, type DayRange, DAYS_PER_WEEK } from '../time/calendar';
 
 export interface Mean {
   /** Null when sampleCount is 0. */
   value: number | null;
   sampleCount: number;
+}
+
+export interface AttackRate {
+  range: DayRange;
+  attackCount: number;
+  attacksPerWeek: number;
 }
 
 export interface ValueCount<Value> {
@@ -18,10 +25,6 @@ export interface Distribution<Value> {
   sampleCount: number;
 }
 
-export function sumBy<Item>(items: readonly Item[], getTerm: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getTerm(item), 0);
-}
-
 export function createMean(sum: number, sampleCount: number): Mean {
   return { value: sampleCount === 0 ? null : sum / sampleCount, sampleCount };
 }
@@ -33,8 +36,8 @@ export function combineMeans(means: readonly Mean[]): Mean {
   );
 }
 
-export function calculateWeeklyAverage(attackCount: number, range: DayRange): number {
-  return (attackCount * DAYS_PER_WEEK) / countDays(range);
+export function createAttackRate(attackCount: number, range: DayRange): AttackRate {
+  return { range, attackCount, attacksPerWeek: (attackCount * DAYS_PER_WEEK) / countDays(range) };
 }
 
 export function getCount<Value>(distribution: Distribution<Value>, value: Value): number {

@@ -1,6 +1,7 @@
+import { sumBy } from '../math';
 import { calculateCorrelation, type TemperatureGroup } from './correlation';
 import type { ScatterPoint, TemperatureBand, TemperatureInsights } from './insights';
-import { createMean, sumBy } from './statistics';
+import { createMean } from './statistics';
 
 export const MAX_SCATTER_COLUMN_COUNT = 24;
 

@@ -7,7 +7,7 @@ import type { Draft } from './draft';
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
 /** In the order of the form. */
-export const VALIDATED_FIELDS = ['startedAt', 'zones', 'notes'] as const;
+const VALIDATED_FIELDS = ['startedAt', 'zones', 'notes'] as const;
 export type ValidatedField = (typeof VALIDATED_FIELDS)[number];
 
 /** The hint for each invalid field. */

@@ -48,7 +48,3 @@ export function resolveRangeSelection(selection: RangeSelection, context: RangeC
     ? { ...range, endDay: Math.max(today, lastAttackDay ?? today) }
     : range;
 }
-
-export function isRangeReversed({ startDay, endDay }: DayRange): boolean {
-  return startDay > endDay;
-}

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { calculateModulo } from '../math';
+
 dayjs.extend(utc);
 
 export const MINUTE_MS = 60_000;
@@ -23,11 +25,10 @@ export interface DayRange {
   endDay: EpochDay;
 }
 
-const EPOCH_WEEKDAY: Weekday = 4;
+/** Every day that a Date can represent, so that an entry dated in the future is included. */
+export const ALL_DAYS: DayRange = { startDay: -100_000_000, endDay: 100_000_000 };
 
-export function calculateModulo(dividend: number, divisor: number): number {
-  return ((dividend % divisor) + divisor) % divisor;
-}
+const EPOCH_WEEKDAY: Weekday = 4;
 
 // Week arithmetic uses integers, because dayjs is about 50 times slower per call under Hermes.
 export function getWeekday(day: EpochDay): Weekday {
@@ -40,6 +41,23 @@ export function getWeekStartDay(day: EpochDay, weekStart: Weekday): EpochDay {
 
 export function countDays(range: DayRange): number {
   return range.endDay - range.startDay + 1;
+}
+
+/** True when `endDay` is before `startDay`. */
+export function isEmptyRange(range: DayRange): boolean {
+  return range.endDay < range.startDay;
+}
+
+export function isDayInRange(day: EpochDay, range: DayRange): boolean {
+  return range.startDay <= day && day <= range.endDay;
+}
+
+/** The result is empty when the ranges do not overlap. */
+export function intersectRanges(first: DayRange, second: DayRange): DayRange {
+  return {
+    startDay: Math.max(first.startDay, second.startDay),
+    endDay: Math.min(first.endDay, second.endDay),
+  };
 }
 
 export function listDays(range: DayRange): EpochDay[] {

@@ -1,4 +1,5 @@
-import { calculateModulo, DAY_MS, type EpochDay, MINUTE_MS, MINUTES_PER_DAY } from './calendar';
+import { calculateModulo } from '../math';
+import { DAY_MS, type EpochDay, MINUTE_MS, MINUTES_PER_DAY } from './calendar';
 
 /**
  * An instant with the UTC offset that applied where it was recorded. Its date and clock time
@@ -7,6 +8,13 @@ import { calculateModulo, DAY_MS, type EpochDay, MINUTE_MS, MINUTES_PER_DAY } fr
 export interface ZonedTime {
   epochMs: number;
   utcOffsetMinutes: number;
+}
+
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+/** The database rejects an attack for which this is false. */
+export function hasValidUtcOffset(time: ZonedTime): boolean {
+  return Math.abs(time.utcOffsetMinutes) <= MAX_UTC_OFFSET_MINUTES;
 }
 
 function getWallClockMs(time: ZonedTime): number {
@@ -33,6 +41,10 @@ export function formatIsoTime(time: ZonedTime): string {
   const wallClock = new Date(getWallClockMs(time)).toISOString().replace(/(\.000)?Z$/, '');
   const sign = time.utcOffsetMinutes < 0 ? '-' : '+';
   return `${wallClock}${sign}${formatHoursAndMinutes(Math.abs(time.utcOffsetMinutes))}`;
+}
+
+export function formatUtcTime(epochMs: number): string {
+  return new Date(epochMs).toISOString();
 }
 
 /** Returns the offset in minutes, from a match whose groups are the sign, hours and minutes. */

@@ -1,22 +1,16 @@
 import { z } from 'zod';
 
-import { parseIsoTime } from '../time/zonedTime';
+import { hasValidUtcOffset, parseIsoTime } from '../time/zonedTime';
 import { LIMB_GROUPS } from '../zones';
 
 export const PROTOCOL_VERSION = 1;
-
-/** The database refuses a larger offset, so such a message could never leave the inbox. */
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 const entryMessageSchema = z.object({
   version: z.literal(PROTOCOL_VERSION),
   type: z.literal('entry'),
   id: z.uuid().lowercase(),
   revision: z.int().min(1),
-  startedAt: z.iso
-    .datetime({ offset: true })
-    .transform(parseIsoTime)
-    .refine((time) => Math.abs(time.utcOffsetMinutes) <= MAX_UTC_OFFSET_MINUTES),
+  startedAt: z.iso.datetime({ offset: true }).transform(parseIsoTime).refine(hasValidUtcOffset),
   zones: z.array(z.enum(LIMB_GROUPS)),
   severity: z.literal([2, 4, 6, 8, 10]).nullable(),
 });

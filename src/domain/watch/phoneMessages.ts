@@ -1,4 +1,5 @@
 import { type EpochDay, formatIsoDate } from '../time/calendar';
+import { formatUtcTime } from '../time/zonedTime';
 import { PROTOCOL_VERSION, type WatchEntry } from './entryMessage';
 
 export interface StatusMessage {
@@ -13,7 +14,7 @@ export interface StatusMessage {
 export type PhoneMessage =
   StatusMessage | { type: 'ack'; id: string; revision: number } | { type: 'wipe'; wipedAt: string };
 
-export interface DayStatus {
+export interface WatchDayStatus {
   day: EpochDay;
   attackCount: number;
   /** The watch entries that the watch must not add to `attackCount`. */
@@ -28,10 +29,10 @@ export function encodeAckMessage({ id, revision }: Pick<WatchEntry, 'id' | 'revi
   return encodeMessage({ type: 'ack', id, revision });
 }
 
-export function encodeStatusMessage(status: DayStatus, sentAtMs: number): string {
+export function encodeStatusMessage(status: WatchDayStatus, sentAtMs: number): string {
   return encodeMessage({
     type: 'status',
-    sentAt: new Date(sentAtMs).toISOString(),
+    sentAt: formatUtcTime(sentAtMs),
     date: formatIsoDate(status.day),
     attackCount: status.attackCount,
     entryIds: status.entryIds,
@@ -39,5 +40,5 @@ export function encodeStatusMessage(status: DayStatus, sentAtMs: number): string
 }
 
 export function encodeWipeMessage(wipedAtMs: number): string {
-  return encodeMessage({ type: 'wipe', wipedAt: new Date(wipedAtMs).toISOString() });
+  return encodeMessage({ type: 'wipe', wipedAt: formatUtcTime(wipedAtMs) });
 }

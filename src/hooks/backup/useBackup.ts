@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { detectBackgrounding } from '../../services/backgrounding';
 import { createBackup, type CreatedBackup, shareBackup } from '../../services/backup/createBackup';
+import { detectBackgrounding } from '../../services/lifecycle';
 import { type Action, useAction } from '../useAction';
 import { useTrackEvent } from '../useAnalytics';
 import { useServices } from '../useServices';

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { BackupError, formatBackupFailure } from '../../domain/backup/backupError';
-import type { BackupProgress, ProgressListener } from '../../services/backup/progress';
+import type { BackupProgress, BackupProgressListener } from '../../services/backup/progress';
 import { useServices } from '../useServices';
 
 class CancellationError extends Error {}
@@ -14,7 +14,9 @@ export interface BackupJob {
   isCancelling: boolean;
   errorMessage: string | null;
   /** Resolves with null after a failure or a cancellation. */
-  run: <Result>(task: (onProgress: ProgressListener) => Promise<Result>) => Promise<Result | null>;
+  run: <Result>(
+    task: (onProgress: BackupProgressListener) => Promise<Result>,
+  ) => Promise<Result | null>;
   cancel: () => void;
   clearError: () => void;
 }
@@ -45,7 +47,7 @@ export function useBackupJob(failureSummary: string): BackupJob {
   }
 
   async function run<Result>(
-    task: (onProgress: ProgressListener) => Promise<Result>,
+    task: (onProgress: BackupProgressListener) => Promise<Result>,
   ): Promise<Result | null> {
     isCancelled.current = false;
     setIsCancelling(false);
@@ -55,7 +57,7 @@ export function useBackupJob(failureSummary: string): BackupJob {
       return await task(reportProgress);
     } catch (error) {
       if (error instanceof CancellationError) return null;
-      // A refusal quotes the diary's values, which must stay out of logs.
+      // A BackupError quotes the diary's values, which must stay out of logs.
       if (!(error instanceof BackupError)) logError(error);
       playHaptic('warning');
       setErrorMessage(formatBackupFailure(failureSummary, error));

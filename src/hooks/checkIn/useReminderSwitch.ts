@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { updateSettings } from '../../data/settings';
+import { subscribeToForeground } from '../../services/lifecycle';
 import type { PermissionStatus } from '../../services/ports/device';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
@@ -21,9 +22,7 @@ export function useReminderSwitch(): ReminderSwitch {
       reminders.getPermission().then(setPermission, logError);
     }
     readPermission();
-    return lifecycle.subscribe((state) => {
-      if (state === 'active') readPermission();
-    });
+    return subscribeToForeground(lifecycle, readPermission);
   }, [lifecycle, logError, reminders]);
 
   const switchAction = useAction(async (reminderOn: boolean) => {

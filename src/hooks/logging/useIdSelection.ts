@@ -5,7 +5,7 @@ import { useAnswer } from './useAttackForm';
 
 export interface IdSelection {
   isSelected: (id: string) => boolean;
-  /** True for an id that the form opened with. It stays on offer even when it is archived. */
+  /** True for an id that the form opened with. It stays selectable even when it is archived. */
   wasSelected: (id: string) => boolean;
   toggleId: (id: string) => void;
   selectId: (id: string) => void;

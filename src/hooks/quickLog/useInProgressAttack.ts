@@ -14,7 +14,7 @@ export interface InProgressAttack extends AttackTimer {
 export function useInProgressAttack(): InProgressAttack | null {
   const { environmentStore } = useRuntime();
   const { data: timer = null } = useQuery(findAttackTimer);
-  // Selecting flags in place of the time keeps each clock tick from re-rendering the Diary.
+  // Selecting flags instead of the time keeps each clock tick from re-rendering the Diary.
   const isJustLogged = useStore(
     environmentStore,
     ({ now }) => timer !== null && isDuplicateTap(timer.attack, now.epochMs),

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { type Report, REPORT_KIND_LABELS } from '../../domain/reports/report';
-import { detectBackgrounding } from '../../services/backgrounding';
-import type { ProgressListener, ReportProgress } from '../../services/reports/storeReport';
+import { detectBackgrounding } from '../../services/lifecycle';
+import type { ReportProgress, ReportProgressListener } from '../../services/reports/storeReport';
 import { useAction } from '../useAction';
 import { useTrackEvent } from '../useAnalytics';
 import { useServices } from '../useServices';
 import { useErrorToast, useToast } from '../useToast';
 
-type CreateReport = (onProgress: ProgressListener) => Promise<Report>;
+type CreateReport = (onProgress: ReportProgressListener) => Promise<Report>;
 
 export type ReportJobState =
   | { status: 'idle' }

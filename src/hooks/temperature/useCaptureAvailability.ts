@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import type { CaptureAvailability } from '../../domain/capture/temperatureGuidance';
+import { subscribeToForeground } from '../../services/lifecycle';
 import type { PermissionStatus } from '../../services/ports/device';
 import { retryDeniedCaptures } from '../../services/temperature/retryCapture';
 import { type Action, useAction } from '../useAction';
@@ -35,9 +36,7 @@ export function useCaptureAvailability(): CaptureAccess {
         location.getPermission().then(setPermission, logError);
       }
       refreshPermission();
-      return lifecycle.subscribe((state) => {
-        if (state === 'active') refreshPermission();
-      });
+      return subscribeToForeground(lifecycle, refreshPermission);
     }, [hasSource, lifecycle, location, logError]),
   );
 

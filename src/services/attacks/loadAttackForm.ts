@@ -1,13 +1,13 @@
 import { findAttack } from '../../data/attackQueries';
 import type { Sql } from '../../data/database';
 import { findLatestCompleteAttack } from '../../data/diaryQueries';
+import { listDrafts } from '../../data/drafts';
 import { listMedications } from '../../data/medications';
 import { listTriggers } from '../../data/triggers';
 import type { Attack, AttackFields } from '../../domain/attack';
 import type { Draft } from '../../domain/logging/draft';
 import type { Medication } from '../../domain/medication';
 import type { Trigger } from '../../domain/trigger';
-import { listDrafts } from './drafts';
 
 export interface AttackFormData {
   /** Null for a new attack. */

@@ -1,9 +1,8 @@
+import { listDrafts, upsertDraft } from '../../data/drafts';
 import { MAX_PHOTO_COUNT, type Photo } from '../../domain/attack';
 import { updateDraft } from '../../domain/logging/draft';
 import type { Services } from '../dependencies';
-import { PHOTO_DIRECTORY } from '../ports/files';
-import { discardFiles, stageFiles, type StoredFileServices } from '../storedFiles';
-import { listDrafts, upsertDraft } from './drafts';
+import { formatPhotoPath, type StoredFileServices, writeStagedFile } from '../storedFiles';
 
 const MAX_PHOTO_EDGE_PIXELS = 1600;
 
@@ -13,15 +12,11 @@ export type PhotoServices = StoredFileServices &
 /** Re-encodes a picked photo into app storage. The file stays staged until its attack is saved. */
 export async function importPhoto(services: PhotoServices, temporaryUri: string): Promise<Photo> {
   const id = services.createId();
-  const filePath = `${PHOTO_DIRECTORY}/${id}.jpg`;
+  const filePath = formatPhotoPath(id);
   const encodedPhoto = await services.photoSource.encodePhoto(temporaryUri, MAX_PHOTO_EDGE_PIXELS);
-  await stageFiles(services, [filePath]);
-  try {
-    await services.files.importFile(encodedPhoto.temporaryUri, filePath);
-  } catch (error) {
-    await discardFiles(services, [filePath]);
-    throw error;
-  }
+  await writeStagedFile(services, filePath, () =>
+    services.files.importFile(encodedPhoto.temporaryUri, filePath),
+  );
   const { width, height } = encodedPhoto;
   return { id, filePath, width, height, createdAtMs: services.clock.getNowMs() };
 }

@@ -1,5 +1,6 @@
 import { findAttack } from '../../data/attackQueries';
 import { upsertAttacks } from '../../data/attackWrites';
+import { deleteDraft } from '../../data/drafts';
 import { type Attack, createBlankAttack } from '../../domain/attack';
 import { type CaptureContext, planTemperature } from '../../domain/capture/capturePlan';
 import { type Draft, rebaseDraft } from '../../domain/logging/draft';
@@ -7,7 +8,7 @@ import { hasSpecificZone, normalizeZones } from '../../domain/zones';
 import type { Services } from '../dependencies';
 import { discardFiles, type StoredFileServices } from '../storedFiles';
 import { getCaptureContext } from '../temperature/captureContext';
-import { deleteDraft, getPhotoPaths } from './drafts';
+import { getPhotoPaths } from './drafts';
 
 export type SaveServices = StoredFileServices & Pick<Services, 'clock' | 'temperatureSource'>;
 

@@ -1,15 +1,10 @@
-import { countAttacks, findFirstEntryDay } from '../../data/attackQueries';
-import {
-  backupReminderDismissedDayState,
-  countCheckIns,
-  countPhotos,
-  findFirstEntryDayAfter,
-  lastBackupTimeState,
-} from '../../data/backupQueries';
+import { countAttacks, findFirstEntryDay, findFirstEntryDayAfter } from '../../data/attackQueries';
+import { backupReminderDismissedDayState, lastBackupTimeState } from '../../data/backupState';
+import { countCheckIns } from '../../data/checkIns';
 import type { Sql } from '../../data/database';
-import { ALL_DAYS } from '../../domain/backup/backupDiary';
+import { countPhotos } from '../../data/photoQueries';
 import { isBackupReminderDue } from '../../domain/backup/reminder';
-import type { EpochDay } from '../../domain/time/calendar';
+import { ALL_DAYS, type EpochDay } from '../../domain/time/calendar';
 import type { ZonedTime } from '../../domain/time/zonedTime';
 import { getToday } from '../currentTime';
 import type { Services } from '../dependencies';
@@ -25,7 +20,7 @@ export async function loadBackupStatus(sql: Sql): Promise<BackupStatus> {
   return {
     lastBackupTime: await lastBackupTimeState.getValue(sql),
     attackCount: await countAttacks(sql, ALL_DAYS),
-    photoCount: await countPhotos(sql),
+    photoCount: await countPhotos(sql, ALL_DAYS),
     checkInCount: await countCheckIns(sql),
   };
 }

@@ -1,17 +1,12 @@
-import { lastBackupTimeState } from '../../data/backupQueries';
+import { lastBackupTimeState } from '../../data/backupState';
 import { formatIsoDate } from '../../domain/time/calendar';
 import { getLocalDay, type ZonedTime } from '../../domain/time/zonedTime';
 import { getCurrentTime } from '../currentTime';
 import type { Services } from '../dependencies';
 import { BACKUP_DIRECTORY } from '../ports/files';
-import {
-  deleteUnreferencedFiles,
-  discardFiles,
-  stageFiles,
-  type StoredFileServices,
-} from '../storedFiles';
-import { runAndClose } from './byteStreams';
-import type { ProgressListener } from './progress';
+import { runAndClose } from '../runAndClose';
+import { deleteUnreferencedFiles, type StoredFileServices, writeStagedFile } from '../storedFiles';
+import type { BackupProgressListener } from './progress';
 import { type BackupSummary, writeBackup } from './writeBackup';
 
 export interface CreatedBackup extends BackupSummary {
@@ -25,23 +20,19 @@ export interface CreatedBackup extends BackupSummary {
  */
 export async function createBackup(
   services: StoredFileServices & Pick<Services, 'clock'>,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<CreatedBackup> {
   const createdAt = getCurrentTime(services.clock);
   const date = formatIsoDate(getLocalDay(createdAt));
   const filePath = `${BACKUP_DIRECTORY}/mitten-backup-${date}.zip`;
 
   await deleteUnreferencedFiles(services, (path) => path.startsWith(`${BACKUP_DIRECTORY}/`));
-  await stageFiles(services, [filePath]);
-  try {
+  return writeStagedFile(services, filePath, async () => {
     const summary = await runAndClose(await services.files.openWriter(filePath), (writer) =>
       writeBackup(services, writer, createdAt.epochMs, onProgress),
     );
     return { ...summary, filePath, createdAt };
-  } catch (error) {
-    await discardFiles(services, [filePath]);
-    throw error;
-  }
+  });
 }
 
 /** A backup counts as the last one only once the share sheet has offered it. */

@@ -10,9 +10,10 @@ import {
 } from '../../domain/backup/restoreSummary';
 import type { Services } from '../dependencies';
 import type { ByteReader } from '../ports/files';
+import { visitBatches } from '../scheduling';
 import { type BackupSource, openBackupSource } from './backupSource';
 import type { ByteStream } from './byteStreams';
-import { type ProgressListener, visitBatches } from './progress';
+import type { BackupProgressListener } from './progress';
 import { loadStoredDiary } from './storedDiary';
 import { DamagedEntryError } from './zipEntryStream';
 
@@ -31,9 +32,9 @@ export interface InspectedBackup {
   damagedPhotoIds: ReadonlySet<string>;
 }
 
-async function readDiary(
+async function parseSourceDiary(
   source: BackupSource,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<BackupDiary> {
   const text = await source.readDiaryText((fraction) =>
     onProgress?.({ step: 'entries', fraction: fraction / 2 }),
@@ -58,10 +59,10 @@ function listPhotoFiles(source: BackupSource, diary: BackupDiary): PhotoFile[] {
     });
 }
 
-/** A damaged photo is reported like a missing one, so that it does not cost the whole diary. */
+/** A damaged photo is reported like a missing one, so that it does not fail the restore. */
 async function findDamagedPhotoIds(
   photoFiles: readonly PhotoFile[],
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<Set<string>> {
   const damagedPhotoIds = new Set<string>();
   for (const [index, { photo, stream }] of photoFiles.entries()) {
@@ -76,14 +77,14 @@ async function findDamagedPhotoIds(
   return damagedPhotoIds;
 }
 
-/** Validates a zip or a bare diary.json and writes nothing. A refusal is a BackupError. */
+/** Validates a zip or a bare diary.json and writes nothing. Invalid input throws a BackupError. */
 export async function inspectBackup(
   services: Pick<Services, 'database'>,
   reader: ByteReader,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<InspectedBackup> {
   const source = await openBackupSource(reader);
-  const diary = await readDiary(source, onProgress);
+  const diary = await parseSourceDiary(source, onProgress);
   const photoFiles = listPhotoFiles(source, diary);
   const damagedPhotoIds = await findDamagedPhotoIds(photoFiles, onProgress);
   const intactFiles = photoFiles.filter(({ photo }) => !damagedPhotoIds.has(photo.id));

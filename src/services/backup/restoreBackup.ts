@@ -1,19 +1,21 @@
 import { upsertAttacks } from '../../data/attackWrites';
-import { lastBackupTimeState, removeDeletedWatchEntries } from '../../data/backupQueries';
+import { lastBackupTimeState } from '../../data/backupState';
 import { upsertCheckIns } from '../../data/checkIns';
 import type { Sql } from '../../data/database';
 import { upsertMedications } from '../../data/medications';
 import { updateSettings } from '../../data/settings';
 import { upsertTriggers } from '../../data/triggers';
+import { removeDeletedWatchEntries } from '../../data/watchEntries';
 import { type MergePlan, planMerge } from '../../domain/backup/mergePlan';
 import { type RestoreSummary, summarizePlan } from '../../domain/backup/restoreSummary';
 import { createZonedTime } from '../../domain/time/timeZone';
 import type { Services } from '../dependencies';
-import { type ByteReader, type FileStore, PHOTO_DIRECTORY } from '../ports/files';
-import { discardFiles, stageFiles } from '../storedFiles';
-import { runAndClose } from './byteStreams';
+import type { ByteReader, FileStore } from '../ports/files';
+import { runAndClose } from '../runAndClose';
+import { visitBatches } from '../scheduling';
+import { discardFiles, formatPhotoPath, stageFiles } from '../storedFiles';
 import { inspectBackup, type InspectedBackup, type PhotoFile } from './inspectBackup';
-import { type ProgressListener, visitBatches } from './progress';
+import type { BackupProgressListener } from './progress';
 import { loadStoredDiary } from './storedDiary';
 
 export type RestoreServices = Pick<
@@ -24,7 +26,7 @@ export type RestoreServices = Pick<
 async function writePhotoFiles(
   files: FileStore,
   photoFiles: readonly PhotoFile[],
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<void> {
   for (const [index, { photo, stream }] of photoFiles.entries()) {
     await runAndClose(await files.openWriter(photo.filePath), (writer) =>
@@ -34,7 +36,11 @@ async function writePhotoFiles(
   }
 }
 
-async function applyPlan(sql: Sql, plan: MergePlan, onProgress?: ProgressListener): Promise<void> {
+async function applyPlan(
+  sql: Sql,
+  plan: MergePlan,
+  onProgress?: BackupProgressListener,
+): Promise<void> {
   if (plan.settings) await updateSettings(sql, plan.settings);
   await upsertTriggers(sql, plan.triggers);
   await upsertMedications(sql, plan.medications);
@@ -56,13 +62,13 @@ async function applyPlan(sql: Sql, plan: MergePlan, onProgress?: ProgressListene
 export async function mergeBackup(
   services: RestoreServices,
   backup: InspectedBackup,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<RestoreSummary> {
   const { database, files, clock } = services;
   const { diary } = backup;
   // No value from the backup is part of a destination path.
   const photoFiles = backup.newPhotoFiles.map(({ photo, stream }) => ({
-    photo: { ...photo, filePath: `${PHOTO_DIRECTORY}/${services.createId()}.jpg` },
+    photo: { ...photo, filePath: formatPhotoPath(services.createId()) },
     stream,
   }));
   const photos = photoFiles.map(({ photo }) => photo);

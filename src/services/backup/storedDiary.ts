@@ -1,13 +1,14 @@
-import { findFirstEntryDay } from '../../data/attackQueries';
-import { listAttacksById, listPhotoIds } from '../../data/backupQueries';
+import { findFirstEntryDay, listAttacksById } from '../../data/attackQueries';
 import { listCheckIns } from '../../data/checkIns';
 import type { Sql } from '../../data/database';
 import { listMedications } from '../../data/medications';
+import { listPhotoIds } from '../../data/photoQueries';
 import { listTriggers } from '../../data/triggers';
 import type { Attack } from '../../domain/attack';
-import { ALL_DAYS, type BackupDiary } from '../../domain/backup/backupDiary';
+import type { BackupDiary } from '../../domain/backup/backupDiary';
 import type { StoredDiary } from '../../domain/backup/mergePlan';
-import { visitBatches } from './progress';
+import { ALL_DAYS } from '../../domain/time/calendar';
+import { visitBatches } from '../scheduling';
 
 /** Loads the rows that a merge of `backup` is compared with. */
 export async function loadStoredDiary(sql: Sql, backup: BackupDiary): Promise<StoredDiary> {

@@ -2,21 +2,23 @@ import { strToU8 } from 'fflate';
 
 import { countAttacks } from '../../data/attackQueries';
 import { listCheckIns } from '../../data/checkIns';
-import { createDatabase, type Database, type Sql } from '../../data/database';
+import type { Database, DatabaseReader, Sql } from '../../data/database';
 import { listMedications } from '../../data/medications';
 import { getSettings } from '../../data/settings';
 import { listTriggers } from '../../data/triggers';
 import type { Photo } from '../../domain/attack';
 import { encodeAttack, getPhotoEntryName } from '../../domain/backup/attackFormat';
-import { ALL_DAYS, CSV_ENTRY_NAME, DIARY_ENTRY_NAME } from '../../domain/backup/backupDiary';
+import { CSV_ENTRY_NAME, DIARY_ENTRY_NAME } from '../../domain/backup/backupDiary';
 import { DIARY_SUFFIX, encodeDiaryPrefix } from '../../domain/backup/diaryFormat';
 import { checkAttackCount, checkByteCount, MAX_DIARY_BYTE_COUNT } from '../../domain/backup/limits';
+import { ALL_DAYS } from '../../domain/time/calendar';
 import { visitAttackBatches } from '../attackBatches';
 import type { Services } from '../dependencies';
 import { writeAttacksCsv } from '../export/writeAttacksCsv';
 import type { ByteWriter, FileStore } from '../ports/files';
-import { createByteStream, runAndClose } from './byteStreams';
-import type { ProgressListener } from './progress';
+import { runAndClose } from '../runAndClose';
+import { createByteStream } from './byteStreams';
+import type { BackupProgressListener } from './progress';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
 export interface BackupSummary {
@@ -39,7 +41,7 @@ async function readDiaryPrefix(sql: Sql, exportedAtMs: number): Promise<string> 
 /** Writes one attack a line, and returns the photos that the attacks refer to. */
 async function addDiaryEntry(
   zip: ZipWriter,
-  snapshot: Database,
+  snapshot: DatabaseReader,
   exportedAtMs: number,
   onAttacksWritten: (writtenCount: number) => void,
 ): Promise<Photo[]> {
@@ -73,15 +75,10 @@ function addTextEntries(
   zip: ZipWriter,
   database: Database,
   exportedAtMs: number,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<{ attackCount: number; photos: Photo[] }> {
   return database.read(async (sql) => {
-    const snapshot = createDatabase({
-      execute: (script) => sql.execute(script),
-      run: (statement, parameters) => sql.run(statement, parameters),
-      select: (statement, parameters) => sql.select(statement, parameters),
-      close: () => Promise.resolve(),
-    });
+    const snapshot: DatabaseReader = { read: (task) => task(sql) };
     const attackCount = await countAttacks(sql, ALL_DAYS);
     checkAttackCount(attackCount);
 
@@ -105,7 +102,7 @@ async function addPhotoEntries(
   zip: ZipWriter,
   files: FileStore,
   photos: readonly Photo[],
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<number> {
   let writtenCount = 0;
   for (const [index, photo] of photos.entries()) {
@@ -125,7 +122,7 @@ export async function writeBackup(
   { database, files }: Pick<Services, 'database' | 'files'>,
   writer: ByteWriter,
   exportedAtMs: number,
-  onProgress?: ProgressListener,
+  onProgress?: BackupProgressListener,
 ): Promise<BackupSummary> {
   const zip = createZipWriter(writer);
   const { attackCount, photos } = await addTextEntries(zip, database, exportedAtMs, onProgress);

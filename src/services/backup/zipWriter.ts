@@ -3,7 +3,7 @@ import { Zip, ZipDeflate } from 'fflate';
 import type { ByteWriter } from '../ports/files';
 
 // Under an interpreter, compression triples the time of a backup, and JPEG does not shrink. Level 0
-// is preferred to the Store method, which some unzip tools refuse in a streamed archive.
+// is preferred to the Store method, which some unzip tools reject in a streamed archive.
 const DEFLATE_LEVEL = 0;
 
 type WriteContent = (writeBytes: (bytes: Uint8Array) => Promise<void>) => Promise<void>;

@@ -1,4 +1,4 @@
-import type { Database, Sql } from '../../data/database';
+import type { DatabaseReader, Sql } from '../../data/database';
 import { listMedications } from '../../data/medications';
 import { listTriggers } from '../../data/triggers';
 import type { Attack } from '../../domain/attack';
@@ -23,7 +23,7 @@ async function labelAttacks(sql: Sql, attacks: readonly Attack[]): Promise<Label
 
 /** Labels are read after each batch, because the user can add a trigger during a long export. */
 export function visitLabeledAttackBatches(
-  database: Database,
+  database: DatabaseReader,
   range: DayRange,
   visitBatch: (attacks: LabeledAttack[]) => Promise<void> | void,
 ): Promise<void> {

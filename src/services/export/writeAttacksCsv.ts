@@ -1,7 +1,7 @@
 import { countAttacks } from '../../data/attackQueries';
+import type { DatabaseReader } from '../../data/database';
 import { formatCsvHeader, formatCsvRows } from '../../domain/reports/attacksCsv';
 import type { DayRange } from '../../domain/time/calendar';
-import type { Services } from '../dependencies';
 import { visitLabeledAttackBatches } from './labeledAttackBatches';
 
 /**
@@ -9,7 +9,7 @@ import { visitLabeledAttackBatches } from './labeledAttackBatches';
  * mark and the header. `onProgress` receives a fraction from 0 to 1.
  */
 export async function writeAttacksCsv(
-  { database }: Pick<Services, 'database'>,
+  { database }: { database: DatabaseReader },
   range: DayRange,
   writeText: (text: string) => Promise<void>,
   onProgress?: (fraction: number) => void,

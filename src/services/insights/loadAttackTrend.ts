@@ -1,24 +1,22 @@
 import { countAttacks, findFirstAttackDay } from '../../data/attackQueries';
 import type { Sql } from '../../data/database';
 import { listAttackTotalsByPeriod } from '../../data/insights/attackStatistics';
-import type { AttackRate, Insights } from '../../domain/insights/insights';
+import type { Insights } from '../../domain/insights/insights';
+import { countCalendarWeeks, createWeeklyTimeline } from '../../domain/insights/periods';
+import { combineMeans, createAttackRate } from '../../domain/insights/statistics';
+import { sumBy } from '../../domain/math';
 import {
-  countCalendarWeeks,
-  createWeeklyTimeline,
+  countDays,
+  type DayRange,
   intersectRanges,
   isEmptyRange,
-} from '../../domain/insights/periods';
-import { calculateWeeklyAverage, combineMeans, sumBy } from '../../domain/insights/statistics';
-import { countDays, type DayRange, type Weekday } from '../../domain/time/calendar';
+  type Weekday,
+} from '../../domain/time/calendar';
 
 type AttackTrend = Pick<
   Insights,
   'attackCount' | 'rate' | 'previousRate' | 'timeline' | 'severity' | 'numbness' | 'functionLoss'
 >;
-
-function createRate(attackCount: number, range: DayRange): AttackRate {
-  return { range, attackCount, attacksPerWeek: calculateWeeklyAverage(attackCount, range) };
-}
 
 /** `elapsedRange` must not end after today. */
 export async function loadAttackTrend(
@@ -37,9 +35,9 @@ export async function loadAttackTrend(
 
   return {
     attackCount,
-    rate: isEmptyRange(range) ? null : createRate(attackCount, range),
+    rate: isEmptyRange(range) ? null : createAttackRate(attackCount, range),
     previousRate: isPreviousRangeCovered
-      ? createRate(await countAttacks(sql, previousRange), previousRange)
+      ? createAttackRate(await countAttacks(sql, previousRange), previousRange)
       : null,
     timeline: {
       ...timeline,

@@ -7,9 +7,13 @@ import { listMedications } from '../../data/medications';
 import { listTriggers } from '../../data/triggers';
 import type { Insights } from '../../domain/insights/insights';
 import { listMedicationMarks, listTakenMedications } from '../../domain/insights/medicationPeriods';
-import { intersectRanges } from '../../domain/insights/periods';
 import { summarizeTemperature } from '../../domain/insights/temperatureInsights';
-import type { DayRange, EpochDay, Weekday } from '../../domain/time/calendar';
+import {
+  type DayRange,
+  type EpochDay,
+  intersectRanges,
+  type Weekday,
+} from '../../domain/time/calendar';
 import { loadAttackTrend } from './loadAttackTrend';
 import { loadDailyScore } from './loadDailyScore';
 import { loadMedicationComparisons } from './loadMedicationComparisons';
@@ -20,7 +24,7 @@ export interface InsightsRequest {
   weekStart: Weekday;
 }
 
-/** Accepts any range. Its days after `today` are left out of every statistic. */
+/** Accepts any range. Its days after `today` are excluded from every statistic. */
 export async function loadInsights(
   sql: Sql,
   { range, today, weekStart }: InsightsRequest,

@@ -3,7 +3,7 @@ import { getAttackTotals } from '../../data/insights/attackStatistics';
 import { getMeanScore } from '../../data/insights/checkInStatistics';
 import type { ComparisonWindow, Insights } from '../../domain/insights/insights';
 import { type DatedMedication, planComparison } from '../../domain/insights/medicationPeriods';
-import { calculateWeeklyAverage } from '../../domain/insights/statistics';
+import { createAttackRate } from '../../domain/insights/statistics';
 import type { DayRange } from '../../domain/time/calendar';
 
 type Comparisons = Pick<Insights, 'medicationComparisons' | 'unavailableComparisons'>;
@@ -11,9 +11,7 @@ type Comparisons = Pick<Insights, 'medicationComparisons' | 'unavailableComparis
 async function loadWindow(sql: Sql, range: DayRange): Promise<ComparisonWindow> {
   const { attackCount, severity, tempC } = await getAttackTotals(sql, range);
   return {
-    range,
-    attackCount,
-    attacksPerWeek: calculateWeeklyAverage(attackCount, range),
+    ...createAttackRate(attackCount, range),
     severity,
     tempC,
     dailyScore: await getMeanScore(sql, range),

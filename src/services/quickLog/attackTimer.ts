@@ -58,7 +58,7 @@ export function stopTimer(services: TimerServices, shownTimer: AttackTimer): Pro
   });
 }
 
-/** Sets a band that the user chose in place of the timer's value, and returns whether it did. */
+/** Sets a band that the user chose instead of the timer's value, and returns whether it did. */
 export function chooseBand(
   { database, clock }: TimerServices,
   shownTimer: AttackTimer,

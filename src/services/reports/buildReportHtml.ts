@@ -10,7 +10,7 @@ import { loadInsights } from '../insights/loadInsights';
 import type { PageLayout } from '../ports/files';
 import { loadAttackTable } from './loadAttackTable';
 import { loadPhotoSelection, type PhotoSelectionServices } from './loadPhotoSelection';
-import type { ProgressListener } from './storeReport';
+import type { ReportProgressListener } from './storeReport';
 
 export type ReportHtmlServices = PhotoSelectionServices & Pick<Services, 'clock' | 'getLocale'>;
 
@@ -20,7 +20,7 @@ export const STAGE_END_FRACTIONS = { attacks: 0.3, photos: 0.8 };
 export async function buildReportHtml(
   services: ReportHtmlServices,
   { range, sections }: PdfOptions,
-  onProgress?: ProgressListener,
+  onProgress?: ReportProgressListener,
 ): Promise<{ html: string; page: PageLayout }> {
   const { database } = services;
   const locale = services.getLocale();

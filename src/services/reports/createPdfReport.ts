@@ -3,7 +3,7 @@ import type { Report } from '../../domain/reports/report';
 import type { Services } from '../dependencies';
 import { applyTimeout } from '../scheduling';
 import { buildReportHtml, type ReportHtmlServices, STAGE_END_FRACTIONS } from './buildReportHtml';
-import { type ProgressListener, type ReportServices, storeReport } from './storeReport';
+import { type ReportProgressListener, type ReportServices, storeReport } from './storeReport';
 
 export const PRINT_TIMEOUT_MS = 90_000;
 
@@ -12,7 +12,7 @@ export type PdfReportServices = ReportServices & ReportHtmlServices & Pick<Servi
 export function createPdfReport(
   services: PdfReportServices,
   options: PdfOptions,
-  onProgress?: ProgressListener,
+  onProgress?: ReportProgressListener,
 ): Promise<Report> {
   return storeReport(services, 'pdf', options.range, async (filePath) => {
     const { html, page } = await buildReportHtml(services, options, onProgress);

@@ -1,6 +1,5 @@
-import { countAttacks } from '../../data/attackQueries';
+import { countAttacks, findNewestAttacksStartDay } from '../../data/attackQueries';
 import type { Database } from '../../data/database';
-import { findNewestAttacksStartDay } from '../../data/reports';
 import { type AttackTable, renderAttackRows } from '../../domain/reports/pdf/attackTable';
 import type { Block } from '../../domain/reports/pdf/pagination';
 import type { PdfContext } from '../../domain/reports/pdf/pdfContext';

@@ -1,4 +1,4 @@
-import { countPhotos, listAttacksWithPhotos } from '../../data/reports';
+import { countPhotos, listAttacksWithPhotos } from '../../data/photoQueries';
 import type { PdfPhoto, PhotoSelection } from '../../domain/reports/pdf/photoPages';
 import { MAX_PDF_PHOTO_COUNT, PDF_PHOTO_EDGE_PIXELS } from '../../domain/reports/pdfOptions';
 import type { DayRange } from '../../domain/time/calendar';
@@ -9,7 +9,7 @@ export interface PhotoSelectionServices extends Pick<Services, 'database' | 'log
   photoSource: Pick<PhotoSource, 'createThumbnailBase64'>;
 }
 
-/** One unreadable photo must not cost the user the report, which marks the gap instead. */
+/** Returns null for an unreadable photo, so that it does not fail the report. */
 async function readThumbnail(
   { photoSource, logError }: PhotoSelectionServices,
   filePath: string,

@@ -1,6 +1,7 @@
-import { countAttacks, findFirstEntryDay } from '../../data/attackQueries';
+import { countAttacks, findFirstEntryDay, findLastAttackDay } from '../../data/attackQueries';
 import type { Sql } from '../../data/database';
-import { countPhotos, findLastAttackDay, listReports } from '../../data/reports';
+import { countPhotos } from '../../data/photoQueries';
+import { listReports } from '../../data/reports';
 import {
   getFirstUnreportedDay,
   listRangeChoices,

@@ -6,7 +6,7 @@ import { formatReportFileName, type Report, type ReportKind } from '../../domain
 import { type DayRange, formatIsoDate } from '../../domain/time/calendar';
 import type { Services } from '../dependencies';
 import { REPORT_DIRECTORY } from '../ports/files';
-import { discardFiles, stageFiles, type StoredFileServices } from '../storedFiles';
+import { type StoredFileServices, writeStagedFile } from '../storedFiles';
 
 export type ReportServices = StoredFileServices & Pick<Services, 'createId' | 'clock'>;
 
@@ -16,7 +16,7 @@ export interface ReportProgress {
   fraction: number;
 }
 
-export type ProgressListener = (progress: ReportProgress) => void;
+export type ReportProgressListener = (progress: ReportProgress) => void;
 
 /** Calls `writeFile` and records its file as a report. A failure leaves neither file nor row. */
 export async function storeReport(
@@ -37,8 +37,7 @@ export async function storeReport(
   const report: Report = { id, kind, range, filePath, createdAtMs: services.clock.getNowMs() };
   const initialWipedAtMs = await database.read(wipedAtMsState.getValue);
 
-  await stageFiles(services, [filePath]);
-  try {
+  return writeStagedFile(services, filePath, async () => {
     await writeFile(filePath);
     const isStored = await database.write(async (sql) => {
       // "Delete all data" can run during writeFile, and also removes the staging row.
@@ -48,8 +47,5 @@ export async function storeReport(
     });
     if (!isStored) throw new Error(`diary was deleted while report ${id} was being written`);
     return report;
-  } catch (error) {
-    await discardFiles(services, [filePath]);
-    throw error;
-  }
+  });
 }

@@ -13,7 +13,7 @@ import type { TemperatureSource } from '../ports/temperature';
 import { applyTimeout, TimeoutError } from '../scheduling';
 import { isCaptureActive, storeCaptureResult, type TemperatureServices } from './pendingCapture';
 
-export const LOCATION_TIMEOUT_MS = 10_000;
+const LOCATION_TIMEOUT_MS = 10_000;
 export const CAPTURE_TIMEOUT_MS = 10_000;
 
 export type CaptureServices = TemperatureServices &
@@ -85,7 +85,7 @@ export async function attemptCapture(
 
   if (temperatureSource === null || !(await isActive())) return 'ended';
 
-  // A one-time grant lapses to `undetermined`, which still allows the position that it supplied.
+  // A one-time grant expires to `undetermined`. The position that it supplied stays usable.
   const permission = await location.getPermission();
   let { coordinates } = attack.temperature;
   if (permission === 'denied' || (permission === 'undetermined' && coordinates === null)) {

@@ -1,4 +1,5 @@
 import { listPendingAttacks } from '../../data/temperatures';
+import { subscribeToForeground } from '../lifecycle';
 import type { Unsubscribe } from '../ports/device';
 import { createSerialRunner } from '../scheduling';
 import { attemptCapture, type CaptureServices } from './attemptCapture';
@@ -49,9 +50,7 @@ export function startCaptureWorker(services: CaptureServices): Unsubscribe {
       if (isConnected && !wasConnected) retryPendingCaptures();
       wasConnected = isConnected;
     }),
-    services.lifecycle.subscribe((state) => {
-      if (state === 'active') retryPendingCaptures();
-    }),
+    subscribeToForeground(services.lifecycle, retryPendingCaptures),
   ];
   requestRun();
 

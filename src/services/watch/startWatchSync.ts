@@ -1,4 +1,5 @@
 import type { Services } from '../dependencies';
+import { subscribeToForeground } from '../lifecycle';
 import type { Unsubscribe } from '../ports/device';
 import { createSerialRunner } from '../scheduling';
 import { type InboxServices, processInbox } from './processInbox';
@@ -10,7 +11,7 @@ export function startWatchSync(services: InboxServices & Pick<Services, 'lifecyc
   const publisher = createStatusPublisher(services);
 
   const requestSync = createSerialRunner(async () => {
-    // An unreadable inbox must not hold back a wipe.
+    // An unreadable inbox must not block the wipe message.
     await processInbox(services).catch(logError);
     await publisher.publishChanges();
   }, logError);
@@ -23,9 +24,7 @@ export function startWatchSync(services: InboxServices & Pick<Services, 'lifecyc
   const subscriptions = [
     database.subscribe(requestSync),
     watchLink.subscribe(requestFullSync),
-    lifecycle.subscribe((state) => {
-      if (state === 'active') requestFullSync();
-    }),
+    subscribeToForeground(lifecycle, requestFullSync),
   ];
   requestSync();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -4,9 +4,9 @@ import { wipedAtMsState } from '../../data/diaryReset';
 import { listWatchEntryIds } from '../../data/watchEntries';
 import type { EpochDay } from '../../domain/time/calendar';
 import {
-  type DayStatus,
   encodeStatusMessage,
   encodeWipeMessage,
+  type WatchDayStatus,
 } from '../../domain/watch/phoneMessages';
 import { getToday } from '../currentTime';
 import type { Services } from '../dependencies';
@@ -16,7 +16,7 @@ const ENTRY_ID_LOOKBACK_DAYS = 7;
 
 interface DiarySnapshot {
   wipedAtMs: number | null;
-  status: DayStatus;
+  status: WatchDayStatus;
 }
 
 export type PublisherServices = Pick<Services, 'database' | 'watchLink' | 'clock'>;

@@ -1,5 +1,7 @@
+import { formatColorSummary } from '../../colorSummary';
 import { NO_VALUE } from '../../insights/figures';
-import { BAND_LABELS, COLOR_LABELS } from '../../labels';
+import { BAND_LABELS } from '../../labels';
+import { sumBy } from '../../math';
 import { formatTemperature, type TemperatureUnit } from '../../temperature';
 import { capitalizeText, formatCount, formatInteger } from '../../text';
 import { getLocalDay } from '../../time/zonedTime';
@@ -41,8 +43,7 @@ const COLUMNS: readonly Column[] = [
   {
     heading: 'Colors',
     width: 100,
-    getText: ({ colors }) =>
-      capitalizeText(colors.map((color) => COLOR_LABELS[color].toLowerCase()).join(', ')),
+    getText: ({ colors }) => capitalizeText(formatColorSummary(colors)),
   },
   {
     heading: 'Duration',
@@ -136,7 +137,7 @@ function renderCells(attack: LabeledAttack, unit: TemperatureUnit): Block {
 
 /** `cells` is the first line of the row, and `paragraphs` span all columns below it. */
 function renderRow(date: Markup, cells: Block, paragraphs: readonly Block[]): Block {
-  const contentHeight = paragraphs.reduce((sum, block) => sum + block.height, cells.height);
+  const contentHeight = cells.height + sumBy(paragraphs, (block) => block.height);
   return {
     content: markup`<tbody>
       <tr><th rowspan="2">${date}</th>${cells.content}</tr>

@@ -19,7 +19,7 @@ import { getContentBox } from './pageGeometry';
 import { formatSampleCount, getPanelWidth, renderCaption, renderPanel } from './panels';
 import type { PdfContext } from './pdfContext';
 import { renderDrawing } from './svgDrawing';
-import { abridgeList, type UserList } from './userLists';
+import { truncateList, type UserList } from './userLists';
 
 const AXIS_FONT_SIZE = 9;
 /** The share of the content height that one drawing takes. */
@@ -106,7 +106,7 @@ export function renderChartPanels(
     renderAttackChart(temperatureChart, temperature.sampleCount),
   );
 
-  const legend = abridgeList(markList);
+  const legend = truncateList(markList);
   const legendLines = [legend.items.map(({ label }) => renderCaption(label)), legend.caption];
   return markup`
     <div class="panels ${!hasSummary && 'stacked'}">

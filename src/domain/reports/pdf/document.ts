@@ -16,7 +16,7 @@ import { type PhotoSelection, renderPhotoPages } from './photoPages';
 import { renderStyleSheet } from './styleSheet';
 import { renderSummaryPanels } from './summaryPanels';
 import { PDF_COLORS } from './svgDrawing';
-import { createMedicationList, createTriggerList, isAbridged, renderFullList } from './userLists';
+import { createMedicationList, createTriggerList, isTruncated, renderFullList } from './userLists';
 
 const REPORT_TITLE = "Raynaud's attack report";
 
@@ -45,7 +45,7 @@ function renderOverviewPages({ sections, insights }: PdfContent, context: PdfCon
   return [{ content }];
 }
 
-/** The medication comparisons, and each list that page 1 had to abridge. */
+/** The medication comparisons, and each list that is truncated on page 1. */
 function renderDetailPages({ sections, insights }: PdfContent, context: PdfContext): Page[] {
   const { width, height } = getContentBox(context.paper);
   const comparisons = sections.summary ? insights.medicationComparisons : [];
@@ -54,7 +54,7 @@ function renderDetailPages({ sections, insights }: PdfContent, context: PdfConte
     ...(sections.summary ? [createMedicationList(insights), createTriggerList(insights)] : []),
   ];
   const comparisonBlocks = comparisons.map((comparison) => renderComparison(comparison, context));
-  const listBlocks = lists.filter(isAbridged).flatMap((list) => renderFullList(list, width));
+  const listBlocks = lists.filter(isTruncated).flatMap((list) => renderFullList(list, width));
 
   return paginateBlocks([...comparisonBlocks, ...listBlocks], height).map((blocks) => ({
     heading: {

@@ -1,3 +1,5 @@
+import { roundToHundredths } from '../../math';
+
 /** HTML or SVG source in which all text is already escaped. */
 export interface Markup {
   source: string;
@@ -12,7 +14,7 @@ function escapeText(text: string): string {
 
 function serializeValue(value: MarkupValue): string {
   if (value === false || value === null) return '';
-  if (typeof value === 'number') return String(Math.round(value * 100) / 100);
+  if (typeof value === 'number') return String(roundToHundredths(value));
   if (typeof value === 'string') return escapeText(value);
   return 'source' in value ? value.source : value.map(serializeValue).join('');
 }

@@ -22,7 +22,7 @@ export interface PageBox {
 }
 
 const PIXELS_PER_POINT = 96 / 72;
-/** Keeps a printer's rounding from pushing the footer onto a page of its own. */
+/** Prevents a printer's rounding from moving the footer to an extra page. */
 const PAGE_HEIGHT_TOLERANCE = 12;
 
 export const HEADER_HEIGHT = 68;

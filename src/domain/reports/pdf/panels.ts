@@ -2,7 +2,7 @@ import { formatInteger } from '../../text';
 import { type Markup, markup, type MarkupValue } from './markup';
 import { getContentBox, type Paper } from './pageGeometry';
 
-export const PANEL_GAP = 32;
+const PANEL_GAP = 32;
 
 export interface BarRow {
   label: string;
@@ -14,7 +14,7 @@ export interface BarRow {
 /** The CSS class that sets the widths of label and value. */
 export type BarStyle = 'counts' | 'triggers' | 'relief';
 
-/** Panels stand in 2 columns. */
+/** Panels are laid out in 2 columns. */
 export function getPanelWidth(paper: Paper): number {
   return Math.floor((getContentBox(paper).width - PANEL_GAP) / 2);
 }

@@ -16,10 +16,10 @@ import { type Markup, markup, type MarkupValue } from './markup';
 import { type BarStyle, formatSampleCount, renderBars, renderCaption, renderPanel } from './panels';
 import { renderDrawing } from './svgDrawing';
 import {
-  abridgeList,
   createMedicationList,
   createTriggerList,
   formatNotedCount,
+  truncateList,
 } from './userLists';
 
 const BODY_DRAWING_HEIGHT = 92;
@@ -118,7 +118,7 @@ function renderReliefPanel({ relief }: Insights): Markup {
 
 function renderTriggersPanel(insights: Insights): Markup {
   const { sampleCount } = insights.triggers;
-  const { items, caption } = abridgeList(createTriggerList(insights));
+  const { items, caption } = truncateList(createTriggerList(insights));
   return renderSampledPanel('Triggers', sampleCount, [
     renderCountBars(items, sampleCount, 'triggers'),
     caption,
@@ -126,7 +126,7 @@ function renderTriggersPanel(insights: Insights): Markup {
 }
 
 function renderMedicationsPanel(insights: Insights): Markup {
-  const { items, caption } = abridgeList(createMedicationList(insights));
+  const { items, caption } = truncateList(createMedicationList(insights));
   const rows = items.map(
     ({ label, count = 0 }) => markup`<div class="row">
       <span class="line">${label}</span><span class="value">${formatNotedCount(count)}</span>

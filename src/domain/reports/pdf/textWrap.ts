@@ -19,7 +19,7 @@ function estimateCharacterWidth(character: string): number {
 }
 
 /**
- * Predicts the lines of `text` at FONT_SIZE in a box of `width`, erring towards more lines. The
+ * Predicts the lines of `text` at FONT_SIZE in a box of `width`, never too few. The
  * lines concatenate to `text`.
  */
 export function wrapText(text: string, width: number): string[] {

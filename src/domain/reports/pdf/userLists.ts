@@ -11,11 +11,11 @@ export const LIST_TITLE_HEIGHT = 36;
 export const LIST_ROW_PADDING = 3;
 const LIST_VALUE_WIDTH = 150;
 
-/** Text of the user's, which has no bound. Page 1 shows what fits, and a later page shows all. */
+/** User-entered labels, whose count is unbounded. Page 1 shows what fits, and a later page shows all. */
 export interface UserList {
   title: string;
   items: { label: string; count?: number }[];
-  /** The room that page 1 has for the list. */
+  /** The number of lines that page 1 has for the list. */
   maxLineCount: number;
   labelWidth: number;
 }
@@ -49,15 +49,15 @@ export function createMedicationList(insights: Insights): UserList {
   };
 }
 
-export function isAbridged({ items, maxLineCount, labelWidth }: UserList): boolean {
+export function isTruncated({ items, maxLineCount, labelWidth }: UserList): boolean {
   return (
     items.length > maxLineCount || items.some(({ label }) => wrapText(label, labelWidth).length > 1)
   );
 }
 
-/** Returns the items for page 1. An abridged list gives up its last line to `caption`. */
-export function abridgeList(list: UserList): { items: UserList['items']; caption: Markup | null } {
-  if (!isAbridged(list)) return { items: list.items, caption: null };
+/** Returns the items for page 1. In a truncated list, `caption` replaces the last line. */
+export function truncateList(list: UserList): { items: UserList['items']; caption: Markup | null } {
+  if (!isTruncated(list)) return { items: list.items, caption: null };
   const items = list.items.slice(0, list.maxLineCount - 1);
   const hiddenCount = list.items.length - items.length;
   const prefix = hiddenCount > 0 ? `And ${hiddenCount} more. ` : '';

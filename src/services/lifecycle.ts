@@ -1,4 +1,11 @@
-import type { AppLifecycle } from './ports/device';
+import type { AppLifecycle, Unsubscribe } from './ports/device';
+
+/** Calls `listener` each time the lifecycle state becomes `active`. */
+export function subscribeToForeground(lifecycle: AppLifecycle, listener: () => void): Unsubscribe {
+  return lifecycle.subscribe((state) => {
+    if (state === 'active') listener();
+  });
+}
 
 /**
  * Runs `task`, and reports whether the app went to the background meanwhile. The app may then be

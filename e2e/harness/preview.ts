@@ -9,6 +9,7 @@ import type {} from '../../dev/preview/previewControls';
 import { STAND_IN_STORAGE_KEY, type StandInStates } from '../../dev/standIns/standInStates';
 import type { Settings } from '../../src/domain/settings';
 import { NOW_MS } from './environment';
+import { installTapPacing } from './tapPacing';
 
 /** The first request waits for Metro to build the bundle. */
 const LAUNCH_TIMEOUT_MS = 150_000;
@@ -79,6 +80,7 @@ export async function launchApp(page: Page, setup: AppSetup = {}): Promise<void>
   };
 
   await page.clock.install({ time: nowMs });
+  await installTapPacing(page);
   // Unconnected sockets keep an edit to the source from reloading a running test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
   await page.addInitScript(

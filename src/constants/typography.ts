@@ -25,8 +25,14 @@ export const TEXT_STYLES = {
   controlStrong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   smallStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  /** Labels inside a drawn shape, such as a finger or a calendar day. */
-  shapeLabel: { fontSize: 13, lineHeight: 16, fontWeight: '600', maxFontScale: 1.1 },
+  /** Labels inside a drawn shape that cannot grow, such as a finger or a calendar day. */
+  shapeLabel: {
+    fontSize: 13,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: -0.2,
+    maxFontScale: 1,
+  },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   overline: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0.6 },

@@ -56,7 +56,7 @@ function DueCheckInCard({ day }: { day: EpochDay }): ReactElement | null {
       <RowGroup>
         <ListRow
           icon="checkmark-circle"
-          title={`Daily score: ${answer.score}`}
+          title={`${day === today ? 'Daily score' : "Yesterday's score"}: ${answer.score}`}
           value="Change"
           description={answer.hasSore ? SORE_LABEL : undefined}
           onPress={() => setIsEditing(true)}

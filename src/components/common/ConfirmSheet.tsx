@@ -14,7 +14,7 @@ interface ConfirmSheetProps {
   onCancel: () => void;
 }
 
-/** Confirms a destructive action. The safe choice is lowest, where a repeated tap would land. */
+/** Confirms a destructive action. */
 export function ConfirmSheet({
   title,
   message,

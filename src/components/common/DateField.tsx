@@ -36,19 +36,24 @@ export function DateField({
   const today = useToday();
   const { formatDay } = useDateFormatter();
   const { DatePicker } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [picker, setPicker] = useState<{ wasEmpty: boolean } | null>(null);
   const valueText = day === null ? 'Not set' : formatDay(day, 'dayMonthYear');
 
   function togglePicker(): void {
     Keyboard.dismiss();
     // The iOS calendar reports no tap on its preselected day, so an empty field takes that day.
     if (day === null) onChange(today);
-    setIsPickerOpen(!isPickerOpen);
+    setPicker(picker ? null : { wasEmpty: day === null });
   }
 
   function selectDay(selectedDay: EpochDay): void {
-    setIsPickerOpen(false);
+    setPicker(null);
     onChange(selectedDay);
+  }
+
+  function clearDay(): void {
+    setPicker(null);
+    onClear?.();
   }
 
   return (
@@ -62,11 +67,11 @@ export function DateField({
             label={`Clear ${label.toLowerCase()}`}
             icon="close-circle"
             color="textSecondary"
-            onPress={onClear}
+            onPress={clearDay}
           />
         )}
       </View>
-      {isPickerOpen && day !== null && (
+      {picker && day !== null && (
         <DatePicker
           label={label}
           day={day}
@@ -74,7 +79,7 @@ export function DateField({
           colorScheme={colorScheme}
           accentColor={colors.chartMark}
           onSelect={selectDay}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={picker.wasEmpty ? clearDay : () => setPicker(null)}
         />
       )}
       {errorMessage !== undefined && <InlineMessage tone="error" message={errorMessage} />}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId, useRef } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useDependencies } from '../../hooks/useServices';
 import type { HapticKind } from '../../services/ports/device';
+import { acceptTouch } from './strayTaps';
 
 export type TapRole = 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
@@ -37,6 +38,19 @@ export function TapTarget({
   testID,
 }: TapTargetProps): ReactElement {
   const { playHaptic } = useDependencies();
+  const controlId = useId();
+  const isTouchIgnored = useRef(false);
+
+  function handlePress(): void {
+    if (isTouchIgnored.current) {
+      // A screen reader activates a control without a touch, so the flag must not outlast this one.
+      isTouchIgnored.current = false;
+      return;
+    }
+    playHaptic(haptic);
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
@@ -47,10 +61,10 @@ export function TapTarget({
       accessibilityHint={hint}
       disabled={isDisabled || isBusy}
       testID={testID}
-      onPress={() => {
-        playHaptic(haptic);
-        onPress();
+      onPressIn={(event) => {
+        isTouchIgnored.current = !acceptTouch(controlId, event);
       }}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -13,7 +13,15 @@ export function TemperatureChip({
   const unit = useSetting('unit');
   const isCaptureEnabled = useIsCaptureEnabled();
 
-  if (tempC !== null) return <Badge label={formatTemperature(tempC, unit)} color="temperature" />;
+  if (tempC !== null) {
+    return (
+      <Badge
+        icon="thermometer-outline"
+        label={formatTemperature(tempC, unit)}
+        color="temperature"
+      />
+    );
+  }
   // Without automatic capture, a missing reading is the normal case.
   if (status === 'off' || !isCaptureEnabled) return null;
   return (

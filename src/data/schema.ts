@@ -31,6 +31,9 @@ CREATE TABLE attacks (
   CHECK ((lat IS NULL) = (lon IS NULL))
 ) STRICT;
 CREATE INDEX attacks_by_time ON attacks (local_day, started_at_ms, id);
+-- Covers the statistics, which would otherwise read each attack's whole row several times.
+CREATE INDEX attacks_statistics ON attacks (local_day, severity, temp_c, zone_mask, color_mask,
+  numbness, function_loss, started_at_ms, utc_offset_minutes, duration_band, rewarm_band);
 CREATE INDEX attacks_incomplete ON attacks (local_day, started_at_ms, id) WHERE incomplete = 1;
 CREATE INDEX attacks_pending ON attacks (temp_requested_at_ms) WHERE temp_status = 'pending';
 

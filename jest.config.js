@@ -1,11 +1,14 @@
 /** Pure logic and services over sql.js. They need no React Native environment. */
 const NODE_TEST_PATTERN = '<rootDir>/test/**/*.test.ts';
 
+/** A file named `*.ios.test.tsx` or `*.android.test.tsx` runs under that platform only. */
 function createPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/platform/**/*.test.ts'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     transform: {

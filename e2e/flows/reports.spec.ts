@@ -10,7 +10,7 @@ import { createNodeServices } from '../../dev/node/nodeServices';
 import { ALL_PDF_SECTIONS } from '../../src/domain/reports/pdfOptions';
 import { writeBackup } from '../../src/services/backup/writeBackup';
 import { createPdfReport } from '../../src/services/reports/createPdfReport';
-import { buildCrowdedDiary, buildNumberedAttacks } from '../../test/reports/reportDiaries';
+import { buildNumberedAttacks, buildWorstCaseDiary } from '../../test/reports/reportDiaries';
 import { buildAttack, buildRange } from '../../test/support/builders';
 import { launchApp, restartApp } from '../harness/preview';
 import { openTab, pressButtons } from '../harness/steps';
@@ -79,7 +79,7 @@ for (const [paperName, regionCode] of [
 ]) {
   test.describe(`200 attacks with the longest names on ${paperName}`, () => {
     test.describe.configure({ mode: 'default' });
-    const diary = buildCrowdedDiary();
+    const diary = buildWorstCaseDiary();
     let pages: string[];
 
     test.beforeAll(async () => {

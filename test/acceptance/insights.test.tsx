@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAttackOn, buildAttacksOn, buildTwoWeekAttacks } from '../insights/diaries';
-import { openInsights } from '../insights/openInsights';
-import { press } from '../support/app';
+import { buildTwoWeekAttacks } from '../insights/diaries';
+import { press, renderTab } from '../support/app';
+import { buildAttackOn, buildAttacksOn } from '../support/builders';
 
 test('acceptance 8: ten attacks over 14 days average 5 a week in the 4 weeks range', async () => {
-  await openInsights({ attacks: buildTwoWeekAttacks() });
+  await renderTab('Insights', { attacks: buildTwoWeekAttacks() });
 
   await press('radio', '4 weeks');
 
@@ -18,7 +18,7 @@ test('acceptance 9: with 4 attacks that have a temperature, r reads "not enough 
     buildAttackOn('2026-01-12', { severity: value, tempC: -value }),
   );
 
-  await openInsights({
+  await renderTab('Insights', {
     attacks: [...attacksWithTemperature, ...buildAttacksOn('2026-01-13', '2026-01-14')],
   });
 

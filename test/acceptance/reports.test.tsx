@@ -1,4 +1,4 @@
-import { openCsvOptions, readSharedText } from '../reports/reportScreens';
+import { openCsvOptions, readSharedText } from '../reports/steps';
 import { pickDate, press, pressButton } from '../support/app';
 import { buildAttack } from '../support/builders';
 

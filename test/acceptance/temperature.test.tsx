@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, runAndSettle } from '../support/app';
-import { logAttack, openAttackDetail, renderAppWithSource } from '../temperature/screens';
+import { logAttack, openAttackDetail, renderAppWithSource } from '../temperature/steps';
 
 test.each([
   ['C', '−2°C'],

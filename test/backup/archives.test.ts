@@ -13,7 +13,7 @@ import {
   buildDiaryJson,
   buildZip,
   createZip,
-  listPhotoFiles,
+  listPhotoPaths,
   readDiary,
   restoreBytes,
 } from './support';
@@ -90,7 +90,7 @@ test('stores a photo under a generated name, whatever its archive path', async (
     zipSync({ 'diary.json': diaryJson, '../SQLite/mitten.db': JPEG_BYTES }),
   );
 
-  expect([...diary.device.files.storedFiles.keys()]).toEqual([
+  expect(diary.device.listFilePaths()).toEqual([
     expect.stringMatching(/^photos\/[\da-f-]{36}\.jpg$/),
   ]);
 });
@@ -103,7 +103,7 @@ test('reports a photo with a wrong checksum and restores the attack without it',
   const summary = await restoreBytes(diary, zipBytes);
 
   expect(summary).toMatchObject({ addedAttackCount: 1, damagedPhotoCount: 1 });
-  expect(listPhotoFiles(diary)).toEqual([]);
+  expect(listPhotoPaths(diary)).toEqual([]);
 });
 
 test.each([
@@ -111,7 +111,7 @@ test.each([
   ['Deflate64', 'diary.json', METHOD_OFFSET, [9], 'a kind of compression'],
   ['JSON above 100 MB', 'diary.json', BYTE_COUNT_OFFSET, [0, 0, 0, 7], 'The limit is 100 MB'],
   ['a photo above 20 MB', PHOTO.filePath, BYTE_COUNT_OFFSET, [0, 0, 0, 2], 'The limit is 20 MB'],
-])('refuses an archive with %s', async (_, name, offset, bytes, expectedMessage) => {
+])('rejects an archive with %s', async (_, name, offset, bytes, expectedMessage) => {
   const zipBytes = patchCentralHeader(await buildZip({ attacks: [ATTACK] }), name, offset, bytes);
 
   await expect(restoreBytes(await createTestServices(), zipBytes)).rejects.toThrow(expectedMessage);
@@ -137,13 +137,13 @@ test.each([
     { 'a/diary.json': buildDiaryJson([]), 'b/diary.json': buildDiaryJson([]) },
     'more than one backup (a/diary.json and b/diary.json)',
   ],
-])('refuses an archive with %s', async (_, entries, expectedMessage) => {
+])('rejects an archive with %s', async (_, entries, expectedMessage) => {
   await expect(restoreBytes(await createTestServices(), zipSync(entries))).rejects.toThrow(
     expectedMessage,
   );
 });
 
-test('refuses an archive that is truncated at any length', async () => {
+test('rejects an archive that is truncated at any length', async () => {
   const zipBytes = await buildZip({ attacks: [ATTACK] });
   const { services } = await createTestServices();
 
@@ -153,7 +153,7 @@ test('refuses an archive that is truncated at any length', async () => {
   }
 });
 
-test('either refuses a corrupted byte or reads the same diary', async () => {
+test('either rejects a corrupted byte or reads the same diary', async () => {
   const zipBytes = await buildZip({ attacks: [ATTACK] });
   const { services } = await createTestServices();
   const { diary: expectedDiary } = await inspectBackup(services, createMemoryReader(zipBytes));

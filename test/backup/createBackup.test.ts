@@ -90,7 +90,7 @@ test('passes a large photo to the writer in bounded chunks', async () => {
   expect(Math.max(...chunkLengths)).toBeLessThan(257 * 1024);
 });
 
-test('refuses a diary of 100,001 attacks, which a restore would refuse', async () => {
+test('rejects a diary of 100,001 attacks, which a restore would reject', async () => {
   const { device, services } = await createTestServices();
   device.sqlite.exec(`
     WITH RECURSIVE numbers(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers WHERE n < 100000)
@@ -107,17 +107,17 @@ test('leaves no file when a read fails', async () => {
 
   await expect(createBackup(services)).rejects.toThrow('disk is full');
 
-  expect([...device.files.storedFiles.keys()]).toEqual([]);
+  expect(device.listFilePaths()).toEqual([]);
 });
 
 test('keeps the shared file until the next launch', async () => {
   const { device, services } = await createTestServices();
   await shareBackup(services, await createBackup(services));
-  expect([...device.files.storedFiles.keys()]).toEqual(['backups/mitten-backup-2026-01-18.zip']);
+  expect(device.listFilePaths()).toEqual(['backups/mitten-backup-2026-01-18.zip']);
 
   await startServices(device);
 
-  expect([...device.files.storedFiles.keys()]).toEqual([]);
+  expect(device.listFilePaths()).toEqual([]);
 });
 
 test('deletes the previous backup file', async () => {
@@ -127,9 +127,7 @@ test('deletes the previous backup file', async () => {
 
   await createZip(diary);
 
-  expect([...diary.device.files.storedFiles.keys()]).toEqual([
-    'backups/mitten-backup-2026-01-19.zip',
-  ]);
+  expect(diary.device.listFilePaths()).toEqual(['backups/mitten-backup-2026-01-19.zip']);
 });
 
 test('records no backup time when the share sheet fails', async () => {

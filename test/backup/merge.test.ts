@@ -16,7 +16,7 @@ import {
   buildDiaryJson,
   buildZip,
   extractDiaryJson,
-  listPhotoFiles,
+  listPhotoPaths,
   readDiary,
   restoreBytes,
 } from './support';
@@ -83,12 +83,12 @@ test('changes no row and no file on a second restore', async () => {
   const diary = await createTestServices();
   await restoreBytes(diary, zipBytes);
   const expectedTables = await diary.device.runSql(dumpTables);
-  const expectedFiles = listPhotoFiles(diary);
+  const expectedFiles = listPhotoPaths(diary);
 
   await restoreBytes(diary, zipBytes);
 
   expect(await diary.device.runSql(dumpTables)).toEqual(expectedTables);
-  expect(listPhotoFiles(diary)).toEqual(expectedFiles);
+  expect(listPhotoPaths(diary)).toEqual(expectedFiles);
 });
 
 test('restores a deleted watch entry and removes its tombstone', async () => {
@@ -236,7 +236,7 @@ describe('photos', () => {
     );
 
     expect(await diary.device.listAttacks()).toEqual([newerAttack]);
-    expect(listPhotoFiles(diary)).toEqual([attack.photos[0].filePath]);
+    expect(listPhotoPaths(diary)).toEqual([attack.photos[0].filePath]);
   });
 
   test('adds a photo that an earlier restore of the same version lacked', async () => {

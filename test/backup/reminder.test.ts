@@ -4,6 +4,7 @@ import { createBackup, shareBackup } from '../../src/services/backup/createBacku
 import { getToday } from '../../src/services/currentTime';
 import { buildAttack, buildCheckIn } from '../support/builders';
 import { createTestServices } from '../support/device';
+import { listQueryPlanSteps } from '../support/listQueryPlanSteps';
 import { buildDiaryJson, restoreBytes, type TestDiary } from './support';
 
 const OLD_ATTACK = buildAttack({ startedAt: '2025-06-01T08:00:00Z' });
@@ -65,16 +66,8 @@ test('is not due after a restore into an empty diary', async () => {
 
 test('scans no table', async () => {
   const { device } = await createBackedUpDiary();
-  const planSteps: string[] = [];
 
-  await device.runSql((sql) => {
-    async function select(statement, parameters) {
-      const plan = await sql.select(`EXPLAIN QUERY PLAN ${statement}`, parameters);
-      planSteps.push(...plan.map((step) => step.detail));
-      return sql.select(statement, parameters);
-    }
-    return loadBackupReminder({ ...sql, select }, 0);
-  });
+  const planSteps = await listQueryPlanSteps(device, (sql) => loadBackupReminder(sql, 0));
 
   expect(planSteps.join('\n')).toMatch(/SEARCH attacks .*local_day>/);
   expect(planSteps.join('\n')).not.toMatch(/SCAN (attacks|check_ins)/);

@@ -16,7 +16,7 @@ import { normalizeZones, ZONES } from '../../src/domain/zones';
 import { deleteAllData } from '../../src/services/deleteAllData';
 import { buildAttack, buildMedication, buildPhoto, buildTrigger } from '../support/builders';
 import { createTestServices } from '../support/device';
-import { createZip, listPhotoFiles, readDiary, restoreBytes, type TestDiary } from './support';
+import { createZip, listPhotoPaths, readDiary, restoreBytes, type TestDiary } from './support';
 
 const epochMs = fc.integer({ min: 0, max: Date.parse('2100-01-01') });
 const epochDay = fc.integer({ min: 0, max: 40_000 });
@@ -124,14 +124,14 @@ const deviceOptions = fc.tuple(triggers, fc.array(medication)).chain(([triggerLi
 
 async function expectRoundTrip(diary: TestDiary) {
   const expectedDiary = await readDiary(diary);
-  const expectedFileCount = listPhotoFiles(diary).length;
+  const expectedFileCount = listPhotoPaths(diary).length;
   const zipBytes = await createZip(diary);
   await deleteAllData(diary.services);
 
   await restoreBytes(diary, zipBytes);
 
   expect(await readDiary(diary)).toEqual(expectedDiary);
-  expect(listPhotoFiles(diary)).toHaveLength(expectedFileCount);
+  expect(listPhotoPaths(diary)).toHaveLength(expectedFileCount);
 }
 
 test('backup, delete all and restore returns any diary unchanged', async () => {
@@ -139,7 +139,7 @@ test('backup, delete all and restore returns any diary unchanged', async () => {
   await fc.assert(
     fc.asyncProperty(deviceOptions, photoBytes, async (options, bytes) => {
       const diary = await createTestServices(options);
-      for (const [index, filePath] of listPhotoFiles(diary).entries()) {
+      for (const [index, filePath] of listPhotoPaths(diary).entries()) {
         diary.device.files.storedFiles.set(filePath, Uint8Array.of(index, ...bytes));
       }
       await expectRoundTrip(diary);

@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryReader } from '../../dev/node/memoryFileStore';
 import { getSettings } from '../../src/data/settings';
-import { openTab, pressButton, renderApp, runAndSettle } from '../support/app';
+import { doublePressButton, pressButton, renderApp, renderTab, runAndSettle } from '../support/app';
 import { buildAttack, buildPhoto } from '../support/builders';
 import type { DeviceOptions, TestDevice } from '../support/device';
 import { buildDiaryJson } from './support';
 
 async function openBackup(options: DeviceOptions = { attacks: [buildAttack()] }) {
-  const device = await renderApp(options);
-  await openTab('Settings');
+  const device = await renderTab('Settings', options);
   await pressButton(/^Backup and restore/);
   return device;
 }
@@ -27,7 +26,7 @@ async function chooseFile(device: TestDevice, bytes: Uint8Array) {
   return file;
 }
 
-/** Holds the next job at its first file write, until the returned function is called. */
+/** Blocks the next job at its first file write, until the returned function is called. */
 function blockNextWriter(device: TestDevice) {
   const { openWriter } = device.files;
   let unblock: () => void;
@@ -41,16 +40,19 @@ function blockNextWriter(device: TestDevice) {
 describe('Backup', () => {
   test('shares one zip after a double tap', async () => {
     const device = await openBackup();
-    const button = screen.getByRole('button', { name: 'Create backup' });
 
-    await runAndSettle(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton('Create backup');
 
     expect(device.fileExchange.shareFile.mock.calls).toEqual([
       ['backups/mitten-backup-2026-01-18.zip', 'zip'],
     ]);
+  });
+
+  test('tracks action:create_backup', async () => {
+    const device = await openBackup();
+
+    await pressButton('Create backup');
+
     expect(device.analytics.track).toHaveBeenCalledWith('action:create_backup');
   });
 
@@ -138,6 +140,14 @@ describe('Restore', () => {
     await pressButton('Open diary');
 
     expect(screen.getByRole('button', { name: /Left index/ })).toBeOnTheScreen();
+  });
+
+  test('tracks action:restore_backup', async () => {
+    const device = await openRestore();
+    await chooseFile(device, buildDiaryJson([buildAttack()]));
+
+    await pressButton('Restore');
+
     expect(device.analytics.track).toHaveBeenCalledWith('action:restore_backup');
   });
 
@@ -154,10 +164,15 @@ describe('Restore', () => {
     expect(await device.runSql(getSettings)).toMatchObject({ disclaimerAccepted: true });
   });
 
-  test('refuses an empty file with the cause, and closes it', async () => {
-    const file = await chooseFile(await openRestore(), new Uint8Array());
+  test('shows why an empty file is rejected', async () => {
+    await chooseFile(await openRestore(), new Uint8Array());
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^This file is empty/);
+  });
+
+  test('closes a rejected file', async () => {
+    const file = await chooseFile(await openRestore(), new Uint8Array());
+
     expect(file.close).toHaveBeenCalledTimes(1);
   });
 

@@ -11,6 +11,7 @@ import { ALL_DAYS } from '../../src/domain/time/calendar';
 import { visitAttackBatches } from '../../src/services/attackBatches';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';
+import { buildCheckIn, buildMedication, buildTrigger } from '../support/builders';
 import { createTestServices, type DeviceOptions } from '../support/device';
 
 export type TestDiary = Awaited<ReturnType<typeof createTestServices>>;
@@ -23,6 +24,17 @@ export async function createZip({ device, services }: TestDiary) {
 /** Returns the backup of another phone, which holds `options`. */
 export async function buildZip(options: DeviceOptions) {
   return createZip(await createTestServices(options));
+}
+
+/** Returns a backup of `attack` that also has settings, a trigger, a medication and a check-in. */
+export function buildFullZip(attack: Attack) {
+  return buildZip({
+    settings: { unit: 'F' },
+    attacks: [attack],
+    triggers: [buildTrigger()],
+    medications: [buildMedication()],
+    checkIns: [buildCheckIn('2026-01-10')],
+  });
 }
 
 export function extractDiaryJson(zipBytes: Uint8Array) {
@@ -59,8 +71,8 @@ export function restoreBytes({ services }: TestDiary, bytes: Uint8Array) {
   return restoreBackup(services, createMemoryReader(bytes));
 }
 
-export function listPhotoFiles({ device }: TestDiary) {
-  return [...device.files.storedFiles.keys()].filter((filePath) => filePath.startsWith('photos/'));
+export function listPhotoPaths({ device }: TestDiary) {
+  return device.listFilePaths().filter((filePath) => filePath.startsWith('photos/'));
 }
 
 /** Returns what a backup preserves. A photo's bytes replace its filePath, which a restore renames. */

@@ -16,8 +16,8 @@ const RELIEF_ENTRY = { id: ID, measure: 'gloves', outcome: 'helped' };
 const MEDICATION = { id: ID, name: 'Losartan', dose: '', active: true };
 const CHECK_IN = { date: '2026-01-10', score: 3, hasSore: false, updatedAt: PHOTO.createdAt };
 
-/** Asserts that the refusal leaves every table as it was, and returns its message. */
-async function getRefusalMessage(bytes: Uint8Array) {
+/** Asserts that the rejection leaves every table as it was, and returns its message. */
+async function getRejectionMessage(bytes: Uint8Array) {
   const diary = await createTestServices({ attacks: [buildAttack()] });
   const expectedTables = await diary.device.runSql(dumpTables);
   const error = await restoreBytes(diary, bytes).catch((reason) => reason);
@@ -32,7 +32,7 @@ function buildJsonWithSecondAttack(fields: object) {
 }
 
 test('names the entry, field, rule and value', async () => {
-  expect(await getRefusalMessage(buildJsonWithSecondAttack({ severity: 11 }))).toBe(
+  expect(await getRejectionMessage(buildJsonWithSecondAttack({ severity: 11 }))).toBe(
     'In attack 2 (2026-01-18), severity must be a whole number from 0 to 10, but it is 11.',
   );
 });
@@ -62,8 +62,8 @@ test.each([
   [{ photos: [{ ...PHOTO, id: buildPhoto().id }] }, 'the photo filePath'],
   [{ photos: [{ ...PHOTO, width: 0 }] }, 'photos[0].width must be a whole number above 0'],
   [{ photos: Array(7).fill(PHOTO) }, 'photos must have at most 6 items'],
-])('refuses invalid attack fields (%#)', async (fields, expectedMessage) => {
-  expect(await getRefusalMessage(buildJsonWithSecondAttack(fields))).toContain(expectedMessage);
+])('rejects invalid attack fields (%#)', async (fields, expectedMessage) => {
+  expect(await getRejectionMessage(buildJsonWithSecondAttack(fields))).toContain(expectedMessage);
 });
 
 test.each([
@@ -81,8 +81,8 @@ test.each([
   ],
   [{ checkIns: [{ ...CHECK_IN, date: '2026-02-29' }] }, 'In check-in 1, date must be a date'],
   [{ checkIns: [CHECK_IN, CHECK_IN] }, 'date "2026-01-10" repeats that of check-in 1'],
-])('refuses invalid top-level fields (%#)', async (fields, expectedMessage) => {
-  expect(await getRefusalMessage(buildDiaryJson([], fields))).toContain(expectedMessage);
+])('rejects invalid top-level fields (%#)', async (fields, expectedMessage) => {
+  expect(await getRejectionMessage(buildDiaryJson([], fields))).toContain(expectedMessage);
 });
 
 test.each([
@@ -91,11 +91,11 @@ test.each([
   ['a JPEG', JPEG_BYTES, "isn't a Mitten backup"],
   ['truncated JSON', buildDiaryJson([]).slice(0, 60), 'damaged or cut short'],
   ['Latin-1 text', Buffer.from('{"notes":"Kälte"}', 'latin1'), 'encoding other than UTF-8'],
-])('refuses %s', async (_, bytes, expectedMessage) => {
-  expect(await getRefusalMessage(bytes)).toContain(expectedMessage);
+])('rejects %s', async (_, bytes, expectedMessage) => {
+  expect(await getRejectionMessage(bytes)).toContain(expectedMessage);
 });
 
-test('refuses a file above 100 MB after reading only its signature', async () => {
+test('rejects a file above 100 MB after reading only its signature', async () => {
   const { services } = await createTestServices();
   const read = jest.fn(async () => strToU8('{   '));
 

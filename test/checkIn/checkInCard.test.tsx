@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, press, pressButton, renderApp, restartApp, runAndSettle } from '../support/app';
+import {
+  leaveAndResumeApp,
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+  restartApp,
+  runAndSettle,
+} from '../support/app';
 import { buildAttack, buildCheckIn } from '../support/builders';
 import type { DeviceOptions } from '../support/device';
 import { listStoredCheckIns, selectScore, SORE_CHECKBOX } from './support';
@@ -8,29 +16,25 @@ import { listStoredCheckIns, selectScore, SORE_CHECKBOX } from './support';
 const QUESTION = /^How much did Raynaud's get in the way/;
 const DISMISS_BUTTON = 'Hide daily score until tomorrow';
 
-function renderEvening(options?: DeviceOptions) {
+function renderAppInEvening(options?: DeviceOptions) {
   return renderApp({ now: '2026-01-18T20:00:00Z', attacks: [buildAttack()], ...options });
 }
 
-function returnToApp(device, isoTime: string, timeZone?: string) {
-  return runAndSettle(() => {
-    device.lifecycle.setState('background');
-    device.clock.setTime(isoTime, timeZone);
-    device.lifecycle.setState('active');
-  });
+function resumeAppAt(device, isoTime: string, timeZone?: string) {
+  return leaveAndResumeApp(device, () => device.clock.setTime(isoTime, timeZone));
 }
 
 test('appears when the evening starts', async () => {
-  const device = await renderEvening({ now: '2026-01-18T16:59:00Z' });
+  const device = await renderAppInEvening({ now: '2026-01-18T16:59:00Z' });
   expect(screen.queryByText(QUESTION)).toBeNull();
 
-  await returnToApp(device, '2026-01-18T17:00:00Z');
+  await resumeAppAt(device, '2026-01-18T17:00:00Z');
 
   expect(screen.getByText("How much did Raynaud's get in the way today?")).toBeOnTheScreen();
 });
 
 test('saves a score in one tap, in an empty diary too', async () => {
-  const device = await renderEvening({ attacks: [] });
+  const device = await renderAppInEvening({ attacks: [] });
 
   await selectScore(0);
 
@@ -41,7 +45,7 @@ test('saves a score in one tap, in an empty diary too', async () => {
 });
 
 test('tracks a save by its action name alone', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
 
   await selectScore(4);
 
@@ -49,7 +53,7 @@ test('tracks a save by its action name alone', async () => {
 });
 
 test('accepts a sore after the score', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
 
   await selectScore(4);
   await press('checkbox', SORE_CHECKBOX);
@@ -58,7 +62,7 @@ test('accepts a sore after the score', async () => {
 });
 
 test('keeps a sore without a score across a restart', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
   await press('checkbox', SORE_CHECKBOX);
 
   await restartApp(device);
@@ -68,7 +72,7 @@ test('keeps a sore without a score across a restart', async () => {
 });
 
 test('stores the last of several taps that precede the first commit', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
 
   for (const score of [4, 7, 4]) {
     fireEvent.press(screen.getByRole('radio', { name: `Daily score ${score}` }));
@@ -80,7 +84,7 @@ test('stores the last of several taps that precede the first commit', async () =
 });
 
 test('collapses to a summary on "Done"', async () => {
-  await renderEvening();
+  await renderAppInEvening();
   await selectScore(4);
 
   await pressButton('Done');
@@ -90,7 +94,7 @@ test('collapses to a summary on "Done"', async () => {
 });
 
 test('collapses to a summary when the Diary loses focus', async () => {
-  await renderEvening();
+  await renderAppInEvening();
   await selectScore(4);
 
   await openTab('Settings');
@@ -100,7 +104,9 @@ test('collapses to a summary when the Diary loses focus', async () => {
 });
 
 test('corrects an answer from the summary', async () => {
-  const device = await renderEvening({ checkIns: [buildCheckIn('2026-01-18', { hasSore: true })] });
+  const device = await renderAppInEvening({
+    checkIns: [buildCheckIn('2026-01-18', { hasSore: true })],
+  });
 
   await pressButton(/^Daily score: 3, Change, Sore on a finger or toe/);
   await selectScore(8);
@@ -109,7 +115,7 @@ test('corrects an answer from the summary', async () => {
 });
 
 test('shows an answer that was changed from the calendar', async () => {
-  await renderEvening();
+  await renderAppInEvening();
   await selectScore(4);
 
   await openTab('Insights');
@@ -121,27 +127,34 @@ test('shows an answer that was changed from the calendar', async () => {
   expect(screen.getByRole('button', { name: /^Daily score: 7/ })).toBeOnTheScreen();
 });
 
-test('stays dismissed after a restart, and stores no answer', async () => {
-  const device = await renderEvening();
-
+test('stays dismissed after a restart', async () => {
+  const device = await renderAppInEvening();
   await pressButton(DISMISS_BUTTON);
+
   await restartApp(device);
 
   expect(screen.queryByText(QUESTION)).toBeNull();
+});
+
+test('stores no answer on a dismissal', async () => {
+  const device = await renderAppInEvening();
+
+  await pressButton(DISMISS_BUTTON);
+
   expect(await listStoredCheckIns(device)).toEqual([]);
 });
 
 test('returns on the evening after a dismissal', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
   await pressButton(DISMISS_BUTTON);
 
-  await returnToApp(device, '2026-01-19T20:00:00Z');
+  await resumeAppAt(device, '2026-01-19T20:00:00Z');
 
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });
 
-test('files a tap under the displayed day when midnight has just passed', async () => {
-  const device = await renderEvening({ now: '2026-01-18T23:59:55Z' });
+test('stores a tap under the displayed day when midnight has just passed', async () => {
+  const device = await renderAppInEvening({ now: '2026-01-18T23:59:55Z' });
   device.clock.setTime('2026-01-19T00:00:05Z');
 
   await selectScore(5);
@@ -150,17 +163,20 @@ test('files a tap under the displayed day when midnight has just passed', async 
 });
 
 test('asks about yesterday after midnight', async () => {
-  await renderEvening({ now: '2026-01-19T00:30:00Z' });
+  await renderAppInEvening({ now: '2026-01-19T00:30:00Z' });
 
   expect(screen.getByText("How much did Raynaud's get in the way yesterday?")).toBeOnTheScreen();
 });
 
 test('carries no input into the next day after a time zone change', async () => {
-  const device = await renderEvening({ now: '2026-01-19T05:00:00Z', timeZone: 'America/Denver' });
+  const device = await renderAppInEvening({
+    now: '2026-01-19T05:00:00Z',
+    timeZone: 'America/Denver',
+  });
   await selectScore(5);
   await press('checkbox', SORE_CHECKBOX);
 
-  await returnToApp(device, '2026-01-19T05:01:00Z', 'Pacific/Auckland');
+  await resumeAppAt(device, '2026-01-19T05:01:00Z', 'Pacific/Auckland');
   await selectScore(2);
 
   expect(await listStoredCheckIns(device)).toEqual([
@@ -170,7 +186,7 @@ test('carries no input into the next day after a time zone change', async () => 
 });
 
 test('reverts the selection and shows an error when the write fails', async () => {
-  const device = await renderEvening();
+  const device = await renderAppInEvening();
   device.failStatements(/INSERT INTO check_ins/);
 
   await selectScore(4);
@@ -180,7 +196,7 @@ test('reverts the selection and shows an error when the write fails', async () =
 });
 
 test('is hidden once Settings turns the daily score off', async () => {
-  await renderEvening();
+  await renderAppInEvening();
 
   await openTab('Settings');
   await press('switch', 'Daily score');

@@ -11,7 +11,7 @@ import { createTestServices, type DeviceOptions } from '../support/device';
 
 const TODAY = parseIsoDate('2026-01-18');
 
-async function setUpCheckIns(options?: DeviceOptions) {
+async function createCheckInFixture(options?: DeviceOptions) {
   const { device, services } = await createTestServices(options);
   return {
     device,
@@ -23,7 +23,7 @@ async function setUpCheckIns(options?: DeviceOptions) {
 }
 
 test('stores a score of 0 as an answer', async () => {
-  const { device, updateAnswer, loadCheckIn } = await setUpCheckIns();
+  const { device, updateAnswer, loadCheckIn } = await createCheckInFixture();
 
   await updateAnswer({ score: 0 });
 
@@ -39,7 +39,7 @@ test.each([
   ['before', { hasSore: true }, { score: 6 }],
   ['after', { score: 6 }, { hasSore: true }],
 ])('keeps a sore that is set %s the score', async (_order, firstChanges, secondChanges) => {
-  const { updateAnswer, loadCheckIn } = await setUpCheckIns();
+  const { updateAnswer, loadCheckIn } = await createCheckInFixture();
 
   await updateAnswer(firstChanges);
   await updateAnswer(secondChanges);
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('creates no check-in for a sore without a score', async () => {
-  const { updateAnswer, loadCheckIn } = await setUpCheckIns();
+  const { updateAnswer, loadCheckIn } = await createCheckInFixture();
 
   await updateAnswer({ hasSore: true });
 
@@ -56,7 +56,7 @@ test('creates no check-in for a sore without a score', async () => {
 });
 
 test('keeps an unscored sore on its own day only', async () => {
-  const { updateAnswer, loadAnswer } = await setUpCheckIns();
+  const { updateAnswer, loadAnswer } = await createCheckInFixture();
 
   await updateAnswer({ hasSore: true }, TODAY - 1);
   await updateAnswer({ score: 2 });
@@ -66,7 +66,7 @@ test('keeps an unscored sore on its own day only', async () => {
 });
 
 test('keeps the sore when only the score is cleared', async () => {
-  const { updateAnswer, loadAnswer } = await setUpCheckIns();
+  const { updateAnswer, loadAnswer } = await createCheckInFixture();
   await updateAnswer({ score: 6, hasSore: true });
 
   await updateAnswer({ score: null });
@@ -75,7 +75,7 @@ test('keeps the sore when only the score is cleared', async () => {
 });
 
 test('applies concurrent updates in call order', async () => {
-  const { updateAnswer, loadAnswer } = await setUpCheckIns();
+  const { updateAnswer, loadAnswer } = await createCheckInFixture();
 
   await Promise.all(
     [{ score: 3 }, { hasSore: true }, { score: 8 }].map((changes) => updateAnswer(changes)),
@@ -85,7 +85,7 @@ test('applies concurrent updates in call order', async () => {
 });
 
 test("rejects a day that is in the future in the device's time zone", async () => {
-  const { updateAnswer } = await setUpCheckIns({
+  const { updateAnswer } = await createCheckInFixture({
     now: '2026-01-18T03:00:00Z',
     timeZone: 'America/Los_Angeles',
   });
@@ -96,7 +96,7 @@ test("rejects a day that is in the future in the device's time zone", async () =
 });
 
 test('deleteAllData removes check-ins, unscored sores and the dismissal', async () => {
-  const { device, services, updateAnswer, loadAnswer } = await setUpCheckIns();
+  const { device, services, updateAnswer, loadAnswer } = await createCheckInFixture();
   await updateAnswer({ score: 5 });
   await updateAnswer({ hasSore: true }, TODAY - 1);
   await dismissCheckIn(services, TODAY);

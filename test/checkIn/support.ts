@@ -1,5 +1,5 @@
 import { listCheckIns } from '../../src/data/checkIns';
-import { formatIsoDate } from '../../src/domain/time/calendar';
+import { ALL_DAYS, formatIsoDate } from '../../src/domain/time/calendar';
 import { press } from '../support/app';
 import type { TestDevice } from '../support/device';
 
@@ -10,8 +10,6 @@ export function selectScore(score: number) {
 }
 
 export async function listStoredCheckIns(device: TestDevice) {
-  const checkIns = await device.runSql((sql) =>
-    listCheckIns(sql, { startDay: 0, endDay: 100_000 }),
-  );
+  const checkIns = await device.runSql((sql) => listCheckIns(sql, ALL_DAYS));
   return checkIns.map(({ day, score, hasSore }) => ({ date: formatIsoDate(day), score, hasSore }));
 }

@@ -42,7 +42,7 @@ test.each([
   ['a captured status without a reading', { temperature: createTemperature('captured') }],
   ['an unknown trigger', { triggerIds: ['unknown'] }],
   ['7 photos', { photos: Array.from({ length: 7 }, () => buildPhoto()) }],
-])('the schema refuses %s, and nothing is saved', async (_, overrides) => {
+])('the schema rejects %s, and nothing is saved', async (_, overrides) => {
   const { device, services } = await createTestServices();
 
   await expect(

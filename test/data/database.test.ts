@@ -40,16 +40,18 @@ describe('transactions', () => {
     await expect(write).rejects.toThrow('disk is full');
   });
 
-  test('notifies subscribers of a commit, but not of a failed or silent write', async () => {
+  test.each([
+    ['a commit', 1, (database) => database.write(insertCounter)],
+    ['a failed write', 0, (database) => database.write(insertCounterAndFail)],
+    ['a silent write', 0, (database) => database.writeSilently(insertCounter)],
+  ])('%s notifies a subscriber %i times', async (_, expectedCallCount, runWrite) => {
     const database = await createCounterDatabase();
     const listener = jest.fn();
     database.subscribe(listener);
-    await Promise.allSettled([
-      database.write(insertCounter),
-      database.write(insertCounterAndFail),
-      database.writeSilently(insertCounter),
-    ]);
-    expect(listener).toHaveBeenCalledTimes(1);
+
+    await Promise.allSettled([runWrite(database)]);
+
+    expect(listener).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
 
@@ -77,7 +79,7 @@ describe('migrations', () => {
     expect(sqlite.export()).toEqual(expectedBytes);
   });
 
-  test('a newer schema is refused and left unchanged', async () => {
+  test('a newer schema is rejected and left unchanged', async () => {
     const sqlite = await createSqlJsDatabase();
     sqlite.exec('PRAGMA user_version = 999');
     const expectedBytes = sqlite.export();

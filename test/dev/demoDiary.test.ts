@@ -10,11 +10,11 @@ import { openDiary } from '../../src/services/openDiary';
 
 const endDay = parseIsoDate('2027-01-10');
 
-it('returns an equal diary for an equal seed', () => {
+test('returns an equal diary for an equal seed', () => {
   expect(generateDemoDiary({ endDay, seed: 7 })).toEqual(generateDemoDiary({ endDay, seed: 7 }));
 });
 
-it.each([
+test.each([
   [3, 14],
   [10, 14],
   [900, 426],
@@ -25,18 +25,18 @@ it.each([
   expect(getLocalDay(attacks[0].startedAt)).toBeGreaterThan(endDay - dayCount);
 });
 
-it.each([0, 420, 1181])('starts no attack after endMinuteOfDay %i', (endMinuteOfDay) => {
+test.each([0, 420, 1181])('starts no attack after endMinuteOfDay %i', (endMinuteOfDay) => {
   const { attacks } = generateDemoDiary({ endDay, endMinuteOfDay, utcOffsetMinutes: 60 });
   const nowMs = endDay * DAY_MS + (endMinuteOfDay - 60) * MINUTE_MS;
   expect(attacks.at(-1).startedAt.epochMs).toBeLessThanOrEqual(nowMs);
 });
 
-it('gives every attack a valid UUID', () => {
+test('gives every attack a valid UUID', () => {
   const { attacks } = generateDemoDiary({ endDay });
   expect(attacks.filter(({ id }) => !z.uuid().safeParse(id).success)).toEqual([]);
 });
 
-it("satisfies the schema's constraints", async () => {
+test("satisfies the schema's constraints", async () => {
   const connection = createSqlJsConnection(await createSqlJsDatabase());
   const database = await openDiary(connection, { temperatureUnit: 'C', firstWeekday: 1 });
   await insertDemoDiary(database, generateDemoDiary({ endDay, hasPhotos: true }));

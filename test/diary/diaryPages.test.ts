@@ -22,13 +22,10 @@ test.each([
   ['in this week', '2026-01-12T09:00:00Z', null],
   ['in the previous week', '2026-01-05T09:00:00Z', 1],
   ['earlier', '2026-01-04T09:00:00Z', 0],
-])(
-  "when the only attack is %s, the previous week's count is right",
-  async (_, startedAt, expectedCount) => {
-    const device = await createTestDevice({ attacks: [buildAttack({ startedAt })] });
+])('counts the previous week when the only attack is %s', async (_, startedAt, expectedCount) => {
+  const device = await createTestDevice({ attacks: [buildAttack({ startedAt })] });
 
-    const overview = await device.runSql((sql) => loadDiaryOverview(sql, MONDAY));
+  const overview = await device.runSql((sql) => loadDiaryOverview(sql, MONDAY));
 
-    expect(overview.previousWeekAttackCount).toBe(expectedCount);
-  },
-);
+  expect(overview.previousWeekAttackCount).toBe(expectedCount);
+});

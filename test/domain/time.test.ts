@@ -15,7 +15,7 @@ import { formatIsoTime, getLocalDay, parseIsoTime } from '../../src/domain/time/
 import { buildRange } from '../support/builders';
 
 describe('calendar', () => {
-  test.each(['2026-02-30', '2026-1-5', '05/01/2026', ''])('refuses the date "%s"', (text) => {
+  test.each(['2026-02-30', '2026-1-5', '05/01/2026', ''])('rejects the date "%s"', (text) => {
     expect(() => parseIsoDate(text)).toThrow(`received "${text}"`);
   });
 
@@ -78,7 +78,7 @@ describe('zoned time', () => {
     );
   });
 
-  test('refuses a time without an offset', () => {
+  test('rejects a time without an offset', () => {
     expect(() => parseIsoTime('2026-01-05T08:30:00')).toThrow('UTC offset');
   });
 

@@ -1,3 +1,4 @@
+import { startServices } from '../../src/services/startServices';
 import type { TestDevice } from '../support/device';
 
 /** `error` fails one step. `crash` also fails every later step, as if the process had ended. */
@@ -60,5 +61,12 @@ export function injectFault(device: TestDevice, kind: FaultKind, faultIndex: num
       isEnabled = true;
     },
     getStepCount: () => stepCount,
+    /** Starts the services again, without the fault. */
+    async restartServices() {
+      // SQLite discards the open transaction of an ended process. This connection stays open.
+      if (kind === 'crash')
+        await Promise.allSettled([device.runSql((sql) => sql.execute('ROLLBACK'))]);
+      await startServices(device);
+    },
   };
 }

@@ -4,8 +4,14 @@ import { MAX_PERIOD_COUNT } from '../../src/domain/insights/periods';
 import { sumBy } from '../../src/domain/math';
 import { getWeekday, MINUTE_MS, WEEKDAYS } from '../../src/domain/time/calendar';
 import { formatIsoTime } from '../../src/domain/time/zonedTime';
-import { buildAttack, buildCheckIn, buildRange } from '../support/builders';
-import { buildAttackOn, buildAttacksOn, buildTwoWeekAttacks, calculateInsights } from './diaries';
+import {
+  buildAttack,
+  buildAttackOn,
+  buildAttacksOn,
+  buildCheckIn,
+  buildRange,
+} from '../support/builders';
+import { buildTwoWeekAttacks, calculateInsights } from './diaries';
 
 const listCounts = ({ timeline }) => timeline.periods.map((period) => period.attackCount);
 

@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, pressButton } from '../support/app';
-import { buildAttack, buildCheckIn } from '../support/builders';
-import { buildAttackOn, buildAttacksOn } from './diaries';
-import { openInsights } from './openInsights';
+import { press, pressButton, renderTab } from '../support/app';
+import { buildAttack, buildAttackOn, buildAttacksOn, buildCheckIn } from '../support/builders';
 
-test('tells days with attacks, attack-free days and days that are not logged apart', async () => {
-  await openInsights({
+test('distinguishes days with attacks, attack-free days and days that are not logged', async () => {
+  await renderTab('Insights', {
     attacks: buildAttacksOn('2026-01-12', '2026-01-12'),
     checkIns: [buildCheckIn('2026-01-12'), buildCheckIn('2026-01-13')],
   });
@@ -17,20 +15,24 @@ test('tells days with attacks, attack-free days and days that are not logged apa
 });
 
 test('offers no day or month after today', async () => {
-  await openInsights();
+  await renderTab('Insights');
 
   expect(screen.getAllByTestId('calendar-day')).toHaveLength(18);
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });
 
 test('offers a day after today that has an attack from another time zone', async () => {
-  await openInsights({ attacks: [buildAttack({ startedAt: '2026-01-19T00:30:00+13:00' })] });
+  await renderTab('Insights', {
+    attacks: [buildAttack({ startedAt: '2026-01-19T00:30:00+13:00' })],
+  });
 
   expect(screen.getByLabelText('Monday 19 January, 1 attack')).toBeOnTheScreen();
 });
 
 test('steps back to an earlier month', async () => {
-  await openInsights({ attacks: buildAttacksOn('2025-12-30', '2025-12-30', '2025-12-31') });
+  await renderTab('Insights', {
+    attacks: buildAttacksOn('2025-12-30', '2025-12-30', '2025-12-31'),
+  });
 
   await pressButton('Previous month');
 
@@ -38,7 +40,7 @@ test('steps back to an earlier month', async () => {
 });
 
 test("opens only that day's attacks", async () => {
-  await openInsights({
+  await renderTab('Insights', {
     attacks: [
       buildAttackOn('2026-01-12', { zones: ['nose'] }),
       buildAttackOn('2026-01-13', { zones: ['ears'] }),
@@ -52,7 +54,7 @@ test("opens only that day's attacks", async () => {
 });
 
 test('shows a past day as attack-free after it is scored', async () => {
-  await openInsights();
+  await renderTab('Insights');
   await pressButton('Wednesday 14 January, not logged');
 
   await press('radio', /\b2\b/);

@@ -11,8 +11,8 @@ import {
 import { createWeeklyTimeline } from '../../src/domain/insights/periods';
 import { parseIsoDate } from '../../src/domain/time/calendar';
 import { createDateFormatter } from '../../src/domain/time/dateFormatter';
-import { buildAttack, buildMedication } from '../support/builders';
-import { buildAttackOn, buildAttacksOn, buildTwoWeekAttacks, calculateInsights } from './diaries';
+import { buildAttack, buildAttackOn, buildAttacksOn, buildMedication } from '../support/builders';
+import { buildTwoWeekAttacks, calculateInsights } from './diaries';
 
 const dateFormatter = createDateFormatter({ languageTag: 'en-GB', uses24HourClock: true });
 const OPTIONS = { width: 326, height: 156, fontSize: 11, dateFormatter, unit: 'C' } as const;

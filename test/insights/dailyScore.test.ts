@@ -1,5 +1,5 @@
-import { buildCheckIn, buildRange } from '../support/builders';
-import { buildAttacksOn, calculateInsights } from './diaries';
+import { buildAttacksOn, buildCheckIn, buildRange } from '../support/builders';
+import { calculateInsights } from './diaries';
 
 const DIARY = {
   attacks: buildAttacksOn('2026-01-04', '2026-01-10'),

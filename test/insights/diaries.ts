@@ -1,18 +1,8 @@
 import type { ReliefOutcome } from '../../src/domain/attack';
 import { parseIsoDate, type Weekday } from '../../src/domain/time/calendar';
 import { loadInsights } from '../../src/services/insights/loadInsights';
-import { buildAttack, buildRange } from '../support/builders';
+import { buildAttackOn, buildRange } from '../support/builders';
 import { createTestDevice, type DeviceOptions } from '../support/device';
-
-type Overrides = Parameters<typeof buildAttack>[0];
-
-export function buildAttackOn(isoDate: string, overrides: Overrides = {}) {
-  return buildAttack({ startedAt: `${isoDate}T08:30:00+00:00`, ...overrides });
-}
-
-export function buildAttacksOn(...isoDates: string[]) {
-  return isoDates.map((isoDate) => buildAttackOn(isoDate));
-}
 
 const TWO_WEEK_ROWS: [string, number | null, number | undefined, ReliefOutcome][] = [
   ['2026-01-05', 8, -6, 'helped'],
@@ -39,7 +29,7 @@ export function buildTwoWeekAttacks() {
   );
 }
 
-interface Request {
+interface InsightsOptions {
   from?: string;
   to?: string;
   today?: string;
@@ -48,7 +38,7 @@ interface Request {
 
 export async function calculateInsights(
   diary: DeviceOptions,
-  { from = '2025-12-22', to = '2026-01-18', today = to, weekStart = 1 }: Request = {},
+  { from = '2025-12-22', to = '2026-01-18', today = to, weekStart = 1 }: InsightsOptions = {},
 ) {
   const device = await createTestDevice(diary);
   const request = { range: buildRange(from, to), today: parseIsoDate(today), weekStart };

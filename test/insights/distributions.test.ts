@@ -1,19 +1,19 @@
 import { getCount } from '../../src/domain/insights/statistics';
-import { buildAttack, buildMedication, buildTrigger } from '../support/builders';
-import { buildAttackOn, buildTwoWeekAttacks, calculateInsights } from './diaries';
+import { buildAttack, buildAttackOn, buildMedication, buildTrigger } from '../support/builders';
+import { buildTwoWeekAttacks, calculateInsights } from './diaries';
 
-function calculateFor(...overrides) {
+function calculateForAttacks(...overrides) {
   return calculateInsights({ attacks: overrides.map((fields) => buildAttack(fields)) });
 }
 
-test('leaves an unanswered severity out of the mean, and counts 0', async () => {
+test('excludes an unanswered severity from the mean, and counts 0', async () => {
   const { severity } = await calculateInsights({ attacks: buildTwoWeekAttacks() });
 
   expect(severity).toEqual({ value: expect.closeTo(4.89, 2), sampleCount: 9 });
 });
 
 test('gives numbness and function loss their own sample counts', async () => {
-  const insights = await calculateFor({ numbness: 2, functionLoss: 9 }, { numbness: 5 });
+  const insights = await calculateForAttacks({ numbness: 2, functionLoss: 9 }, { numbness: 5 });
 
   expect(insights).toMatchObject({
     numbness: { value: 3.5, sampleCount: 2 },
@@ -22,7 +22,7 @@ test('gives numbness and function loss their own sample counts', async () => {
 });
 
 test('counts duration bands as categories in their order', async () => {
-  const { duration } = await calculateFor(
+  const { duration } = await calculateForAttacks(
     { durationBand: 'over_2_h' },
     { durationBand: 'under_5_min' },
     { durationBand: 'over_2_h' },
@@ -38,19 +38,21 @@ test.each([
   [['under_5_min', '15_to_30_min', 'over_2_h'], '15_to_30_min'],
   [['5_to_15_min', 'over_2_h'], '5_to_15_min'],
 ])('the median of %j is %s', async (bands, expectedBand) => {
-  const { duration } = await calculateFor(...bands.map((durationBand) => ({ durationBand })));
+  const { duration } = await calculateForAttacks(
+    ...bands.map((durationBand) => ({ durationBand })),
+  );
 
   expect(duration.medianBand).toBe(expectedBand);
 });
 
 test('counts "still cold" as a rewarming band', async () => {
-  const { rewarming } = await calculateFor({ rewarmBand: 'still_cold' }, {});
+  const { rewarming } = await calculateForAttacks({ rewarmBand: 'still_cold' }, {});
 
   expect([getCount(rewarming, 'still_cold'), rewarming.sampleCount]).toEqual([1, 1]);
 });
 
 test('counts each color, and the attacks that have all three', async () => {
-  const { colors } = await calculateFor(
+  const { colors } = await calculateForAttacks(
     { colors: ['white', 'blue', 'red'] },
     { colors: ['white', 'red'] },
     { colors: ['none_noticed'] },
@@ -61,8 +63,8 @@ test('counts each color, and the attacks that have all three', async () => {
   expect(colors).toMatchObject({ allThreeCount: 1, sampleCount: 3 });
 });
 
-test('counts a coarse zone apart from the digits', async () => {
-  const { zones } = await calculateFor(
+test('counts a coarse zone separately from the digits', async () => {
+  const { zones } = await calculateForAttacks(
     { zones: ['left_thumb', 'nose'] },
     { zones: ['left_thumb'] },
     { zones: ['hands'], incomplete: true, source: 'watch' },
@@ -78,7 +80,7 @@ test('counts a coarse zone apart from the digits', async () => {
 });
 
 test('takes the time of day from the clock where the attack was logged', async () => {
-  const { timeOfDay } = await calculateFor(
+  const { timeOfDay } = await calculateForAttacks(
     { startedAt: '2026-01-05T00:10:00+09:00' },
     { startedAt: '2026-01-06T08:59:59+05:45' },
     { startedAt: '2026-01-06T09:00:00+00:00' },
@@ -118,7 +120,7 @@ test('counts the attacks on which a medication was noted', async () => {
   expect(medications).toEqual({ counts: [{ value: medication, count: 1 }], sampleCount: 1 });
 });
 
-test('leaves unsure outcomes out of the success rate', async () => {
+test('excludes unsure outcomes from the success rate', async () => {
   const { relief } = await calculateInsights({ attacks: buildTwoWeekAttacks() });
 
   expect(relief.results).toEqual([
@@ -127,7 +129,7 @@ test('leaves unsure outcomes out of the success rate', async () => {
 });
 
 test('ranks a measure that is only unsure last, without a rate', async () => {
-  const { relief } = await calculateFor({
+  const { relief } = await calculateForAttacks({
     reliefEntries: [
       { id: 'a', measure: 'warm_water', outcome: 'unsure' },
       { id: 'b', measure: 'gloves', outcome: 'no_help' },

@@ -43,7 +43,7 @@ test('names no zone when each came up once', () => {
   expect(describeZones({ counts })).toBe('No area stands out yet.');
 });
 
-test('leads with the measure that helped the most times, not the highest rate', () => {
+test('names the measure that helped the most times, not the highest rate', () => {
   const results = [
     { measure: 'massage', helpedCount: 1, successRate: 1 },
     { measure: 'gloves', helpedCount: 9, successRate: 0.9 },

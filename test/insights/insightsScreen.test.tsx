@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { parseIsoDate } from '../../src/domain/time/calendar';
-import { openTab, press, pressButton, renderApp, runAndSettle } from '../support/app';
-import { buildCheckIn, buildMedication } from '../support/builders';
-import { buildAttacksOn, buildTwoWeekAttacks } from './diaries';
-import { openInsights } from './openInsights';
+import { openTab, press, pressButton, renderApp, renderTab, runAndSettle } from '../support/app';
+import { buildAttacksOn, buildCheckIn, buildMedication } from '../support/builders';
+import { buildTwoWeekAttacks } from './diaries';
 
 const EMPTY_TITLE = 'Log a few attacks to see insights';
 const OLDER_ATTACKS = buildAttacksOn('2025-11-03', '2025-11-04', '2025-11-05');
@@ -16,7 +15,7 @@ function tapChart(name: RegExp, locationX: number) {
 }
 
 test('shows the empty state, the calendar and the daily score below 3 attacks', async () => {
-  await openInsights({
+  await renderTab('Insights', {
     attacks: buildAttacksOn('2026-01-10', '2026-01-11'),
     checkIns: [buildCheckIn('2026-01-12')],
   });
@@ -28,23 +27,25 @@ test('shows the empty state, the calendar and the daily score below 3 attacks', 
 });
 
 test('offers the whole diary when the attacks are before the range', async () => {
-  await openInsights({ attacks: OLDER_ATTACKS });
+  await renderTab('Insights', { attacks: OLDER_ATTACKS });
 
   await pressButton('Show the whole diary');
 
   expect(screen.getByText('3 attacks in 77 days')).toBeOnTheScreen();
 });
 
-test('says what to record in a card without data', async () => {
-  await openInsights({ attacks: buildAttacksOn('2026-01-10', '2026-01-11', '2026-01-12') });
+test('shows a hint in a card without data', async () => {
+  await renderTab('Insights', {
+    attacks: buildAttacksOn('2026-01-10', '2026-01-11', '2026-01-12'),
+  });
 
   for (const hint of [/^Rate an attack's/, /^Pick a duration/, /^Note what set off/]) {
     expect(screen.getByText(hint)).toBeOnTheScreen();
   }
 });
 
-test('leads each card with its finding', async () => {
-  await openInsights({ attacks: buildTwoWeekAttacks() });
+test('shows the finding of each card', async () => {
+  await renderTab('Insights', { attacks: buildTwoWeekAttacks() });
 
   for (const finding of [
     '4.9',
@@ -60,7 +61,7 @@ test('leads each card with its finding', async () => {
 });
 
 test('keeps the previous figures until those of the new range arrive', async () => {
-  await openInsights({ attacks: [...OLDER_ATTACKS, ...buildTwoWeekAttacks()] });
+  await renderTab('Insights', { attacks: [...OLDER_ATTACKS, ...buildTwoWeekAttacks()] });
 
   fireEvent.press(screen.getByLabelText('All'));
   expect(screen.getByText('10 attacks in 28 days')).toBeOnTheScreen();
@@ -70,7 +71,7 @@ test('keeps the previous figures until those of the new range arrive', async () 
 });
 
 test('shows the range that was tapped last after a quick succession of taps', async () => {
-  await openInsights({ attacks: [...OLDER_ATTACKS, ...buildTwoWeekAttacks()] });
+  await renderTab('Insights', { attacks: [...OLDER_ATTACKS, ...buildTwoWeekAttacks()] });
 
   fireEvent.press(screen.getByLabelText('All'));
   fireEvent.press(screen.getByLabelText('4 weeks'));
@@ -80,7 +81,7 @@ test('shows the range that was tapped last after a quick succession of taps', as
 });
 
 test('a tap on a chart shows the nearest value, and a second tap clears it', async () => {
-  await openInsights({ attacks: buildTwoWeekAttacks() });
+  await renderTab('Insights', { attacks: buildTwoWeekAttacks() });
 
   tapChart(/^Line chart of average severity/, 0);
   expect(screen.getByText('5 Jan to 11 Jan: 5.3 of 10 (4 attacks)')).toBeOnTheScreen();
@@ -90,7 +91,7 @@ test('a tap on a chart shows the nearest value, and a second tap clears it', asy
 });
 
 test('shows mean severity by temperature band in the chosen unit', async () => {
-  await openInsights({ attacks: buildTwoWeekAttacks(), settings: { unit: 'F' } });
+  await renderTab('Insights', { attacks: buildTwoWeekAttacks(), settings: { unit: 'F' } });
 
   await press('tab', 'Averages');
 
@@ -100,23 +101,23 @@ test('shows mean severity by temperature band in the chosen unit', async () => {
 test('shows a medication comparison even when the range has no attacks', async () => {
   const medications = [buildMedication({ startDay: parseIsoDate('2025-11-17') })];
 
-  await openInsights({ attacks: OLDER_ATTACKS, medications });
+  await renderTab('Insights', { attacks: OLDER_ATTACKS, medications });
 
   expect(
     screen.getByLabelText('Attacks per week. Before: 1.5, 3 attacks. After: 0.0, 0 attacks.'),
   ).toBeOnTheScreen();
 });
 
-test('says why a medication has no comparison', async () => {
+test('shows why a medication has no comparison', async () => {
   const medications = [buildMedication({ startDay: parseIsoDate('2026-01-10') })];
 
-  await openInsights({ attacks: buildTwoWeekAttacks(), medications });
+  await renderTab('Insights', { attacks: buildTwoWeekAttacks(), medications });
 
   expect(screen.getByText(/needs 14 days of diary before the start date/)).toBeOnTheScreen();
 });
 
 test('hides the daily score, in a comparison too, when the setting is off', async () => {
-  await openInsights({
+  await renderTab('Insights', {
     attacks: OLDER_ATTACKS,
     checkIns: [buildCheckIn('2026-01-12')],
     medications: [buildMedication({ startDay: parseIsoDate('2025-11-17') })],

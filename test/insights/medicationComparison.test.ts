@@ -1,10 +1,20 @@
 import { countDays, parseIsoDate } from '../../src/domain/time/calendar';
-import { buildAttack, buildCheckIn, buildMedication, buildRange } from '../support/builders';
-import { buildAttackOn, calculateInsights } from './diaries';
+import {
+  buildAttack,
+  buildAttackOn,
+  buildCheckIn,
+  buildMedication,
+  buildRange,
+} from '../support/builders';
+import { calculateInsights } from './diaries';
 
 const START_DAY = parseIsoDate('2026-02-01');
 
-function calculateAround({ firstDate = '2025-01-01', today = '2026-06-01', stopDate = null }) {
+function calculateAroundStartDay({
+  firstDate = '2025-01-01',
+  today = '2026-06-01',
+  stopDate = null,
+}) {
   const stopDay = stopDate && parseIsoDate(stopDate);
   return calculateInsights(
     {
@@ -15,7 +25,7 @@ function calculateAround({ firstDate = '2025-01-01', today = '2026-06-01', stopD
   );
 }
 
-test('matches figures that were worked out from the rows', async () => {
+test('matches figures that were calculated by hand', async () => {
   // The diary has 21 days before 1 February, so each window is 3 weeks.
   const attacks = [
     buildAttackOn('2026-01-11', { severity: 8, tempC: -4 }),
@@ -73,7 +83,7 @@ test.each([
   ['today', { today: '2026-02-14' }, 14],
   ['the stop date', { stopDate: '2026-02-20' }, 20],
 ])('cuts both windows to the same length at %s', async (_, diary, expectedDayCount) => {
-  const [{ before, after }] = (await calculateAround(diary)).medicationComparisons;
+  const [{ before, after }] = (await calculateAroundStartDay(diary)).medicationComparisons;
 
   expect([before.range, after.range].map(countDays)).toEqual([expectedDayCount, expectedDayCount]);
 });
@@ -83,7 +93,7 @@ test.each([
   ['too_few_days_after', { today: '2026-02-13' }],
   ['stopped_early', { stopDate: '2026-02-13' }],
 ])('reports %s with 13 days on one side', async (reason, diary) => {
-  expect(await calculateAround(diary)).toMatchObject({
+  expect(await calculateAroundStartDay(diary)).toMatchObject({
     medicationComparisons: [],
     unavailableComparisons: [{ reason }],
   });
@@ -107,7 +117,7 @@ test.each([
 });
 
 test('marks the start and the stop within the range', async () => {
-  const { medicationMarks } = await calculateAround({ stopDate: '2026-02-20' });
+  const { medicationMarks } = await calculateAroundStartDay({ stopDate: '2026-02-20' });
 
   expect(medicationMarks).toMatchObject([
     { kind: 'start', day: START_DAY },

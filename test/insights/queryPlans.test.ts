@@ -2,6 +2,7 @@ import { parseIsoDate } from '../../src/domain/time/calendar';
 import { loadInsights } from '../../src/services/insights/loadInsights';
 import { buildCheckIn, buildMedication, buildRange } from '../support/builders';
 import { createTestDevice } from '../support/device';
+import { listQueryPlanSteps } from '../support/listQueryPlanSteps';
 import { buildTwoWeekAttacks } from './diaries';
 
 test('scans no table that grows with the diary', async () => {
@@ -11,18 +12,11 @@ test('scans no table that grows with the diary', async () => {
     medications: [buildMedication({ startDay: parseIsoDate('2025-12-25') })],
   });
   const range = buildRange('2026-01-12', '2026-01-18');
-  const scannedTables = new Set();
 
-  await device.runSql((sql) => {
-    async function select(statement, parameters) {
-      for (const { detail } of await sql.select(`EXPLAIN QUERY PLAN ${statement}`, parameters)) {
-        const [, table] = /^SCAN (\w+)/.exec(detail) ?? [];
-        if (table) scannedTables.add(table);
-      }
-      return sql.select(statement, parameters);
-    }
-    return loadInsights({ ...sql, select }, { range, today: range.endDay, weekStart: 1 });
-  });
+  const planSteps = await listQueryPlanSteps(device, (sql) =>
+    loadInsights(sql, { range, today: range.endDay, weekStart: 1 }),
+  );
 
+  const scannedTables = new Set(planSteps.flatMap((step) => /^SCAN (\w+)/.exec(step)?.[1] ?? []));
   expect([...scannedTables].sort()).toEqual(['json_each', 'medications', 'triggers']);
 });

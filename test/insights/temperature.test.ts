@@ -65,7 +65,7 @@ test('counts a manual temperature', async () => {
 test.each([
   [4, null],
   [5, expect.objectContaining({ r: 1, slope: 2, intercept: 1 })],
-])('needs 5 pairs, and has %i', (pairCount, expectedCorrelation) => {
+])('applies the minimum of 5 pairs to %i pairs', (pairCount, expectedCorrelation) => {
   const pairs = Array.from({ length: pairCount }, (_, index): Pair => [index, 2 * index + 1]);
 
   expect(correlatePairs(pairs)).toEqual(expectedCorrelation);

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../../src/domain/time/calendar';
-import { yieldToEventLoop } from '../../src/services/scheduling';
 import { createAppLock, SYSTEM_UI_TIMEOUT_MS } from '../../src/stores/appLock';
 import { startAppRuntime } from '../../src/stores/appRuntime';
 import { createTestDevice } from '../support/device';
+import { flushPromises } from '../support/flushPromises';
 
 /** Each prompt stays open until `resolvePrompt` is called. */
 async function startLock({ appLockOn = true, lifecycleState = 'active' } = {}) {
@@ -15,7 +15,7 @@ async function startLock({ appLockOn = true, lifecycleState = 'active' } = {}) {
   const runtime = await startAppRuntime(device);
   const appLock = createAppLock(runtime);
   appLock.start();
-  await yieldToEventLoop();
+  await flushPromises();
 
   return {
     device,
@@ -25,16 +25,16 @@ async function startLock({ appLockOn = true, lifecycleState = 'active' } = {}) {
     countPrompts: () => device.authenticator.authenticate.mock.calls.length,
     async resolvePrompt(result) {
       resolveResult(result);
-      await yieldToEventLoop();
+      await flushPromises();
     },
     async setLifecycle(...states) {
       states.forEach(device.lifecycle.setState);
-      await yieldToEventLoop();
+      await flushPromises();
     },
   };
 }
 
-async function startUnlocked() {
+async function startUnlockedApp() {
   const lock = await startLock();
   await lock.resolvePrompt('success');
   return lock;
@@ -92,7 +92,7 @@ describe('at launch', () => {
 
 describe('after leaving the app', () => {
   test('locks in the background', async () => {
-    const lock = await startUnlocked();
+    const lock = await startUnlockedApp();
 
     await lock.setLifecycle('inactive', 'background');
 
@@ -100,7 +100,7 @@ describe('after leaving the app', () => {
   });
 
   test('prompts once on the return', async () => {
-    const lock = await startUnlocked();
+    const lock = await startUnlockedApp();
 
     await lock.setLifecycle('background', 'active', 'inactive', 'active');
 
@@ -108,7 +108,7 @@ describe('after leaving the app', () => {
   });
 
   test('does not lock for the inactive state alone', async () => {
-    const lock = await startUnlocked();
+    const lock = await startUnlockedApp();
 
     await lock.setLifecycle('inactive', 'active');
 
@@ -130,7 +130,7 @@ describe('while system UI is open', () => {
     [SYSTEM_UI_TIMEOUT_MS + 1, true],
     [-HOUR_MS, true],
   ])('a clock change of %d ms sets isLocked to %s', async (absenceMs, expectedIsLocked) => {
-    const lock = await startUnlocked();
+    const lock = await startUnlockedApp();
     openShareSheet(lock);
 
     await lock.setLifecycle('background');
@@ -168,7 +168,7 @@ describe.each(['inactive', 'background'])('when the prompt makes the app %s', (p
   });
 
   test('a prompt in the unlocked app does not lock it', async () => {
-    const lock = await startUnlocked();
+    const lock = await startUnlockedApp();
 
     lock.appLock.authenticate('Turn off app lock');
     await lock.setLifecycle(promptState, 'active');
@@ -192,7 +192,7 @@ test('ignores requestUnlock while a prompt is open', async () => {
   const lock = await startLock();
 
   lock.appLock.requestUnlock();
-  await yieldToEventLoop();
+  await flushPromises();
 
   expect(lock.countPrompts()).toBe(1);
 });

@@ -1,49 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getSettings } from '../../src/data/settings';
-import {
-  launchApp,
-  openTab,
-  press,
-  pressButton,
-  renderApp,
-  runAndSettle,
-  typeText,
-} from '../support/app';
-import { createTestDevice } from '../support/device';
+import { openTab, press, pressButton, renderApp, runAndSettle, typeText } from '../support/app';
+import { openMedicationForm, relockApp, renderWithLock } from './steps';
 
 const LOCK_TITLE = 'Mitten is locked';
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-async function renderWithLock(authenticationResult = 'success') {
-  const device = await createTestDevice({ settings: { appLockOn: true } });
-  device.authenticator.authenticate.mockResolvedValue(authenticationResult);
-  await launchApp(device);
-  return device;
-}
-
-/** Leaves the app, returns, and cancels the prompt. */
-function relockApp(device) {
-  device.authenticator.authenticate.mockResolvedValueOnce('cancelled');
-  return runAndSettle(() => {
-    device.lifecycle.setState('background');
-    device.lifecycle.setState('active');
-  });
-}
-
-async function openMedicationForm() {
-  await openTab('Settings');
-  await pressButton('Medications');
-  await pressButton('Add medication');
-}
 
 async function isAppLockOn(device) {
   return (await device.runSql(getSettings)).appLockOn;
 }
 
 describe('lock screen', () => {
-  test('hides the diary from sight and from screen readers', async () => {
+  test('hides the diary visually and from screen readers', async () => {
     await renderWithLock('cancelled');
 
     expect(screen.getByText('No attacks logged yet', { hidden: true })).not.toBeVisible();
@@ -84,19 +53,6 @@ describe('lock screen', () => {
     await relockApp(device);
 
     expect(dismissKeyboard).toHaveBeenCalled();
-  });
-
-  testOnAndroid("Android's back action exits and leaves the hidden sheet open", async () => {
-    const device = await renderWithLock();
-    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-    await openMedicationForm();
-    await relockApp(device);
-
-    await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    await pressButton('Unlock');
-
-    expect(exitApp).toHaveBeenCalledTimes(1);
-    expect(screen.getByRole('button', { name: 'Save medication' })).toBeVisible();
   });
 
   test('turns the lock off with a message when the passcode was removed', async () => {
@@ -204,7 +160,7 @@ describe('settings switch', () => {
     expect(await isAppLockOn(device)).toBe(expectedIsOn);
   });
 
-  test('refuses to turn on without a passcode', async () => {
+  test('rejects to turn on without a passcode', async () => {
     const device = await renderApp();
     device.authenticator.isAvailable.mockResolvedValue(false);
     await openTab('Settings');

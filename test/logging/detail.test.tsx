@@ -78,7 +78,7 @@ describe('Delete attack', () => {
     expect(await device.listAttacks()).toHaveLength(1);
   });
 
-  test('is tracked', async () => {
+  test('tracks action:delete_attack', async () => {
     const device = await openDetail({ attacks: [buildAttack()] });
 
     await pressButton('Delete attack');

@@ -1,19 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as cardModule from '../../src/components/common/Card';
 import { deleteAttackRow } from '../../src/data/attackWrites';
 import { BUILT_IN_TRIGGERS } from '../../src/domain/trigger';
 import { listDigitZones } from '../../src/domain/zones';
-import { press, pressButton, runAndSettle, typeText } from '../support/app';
+import { doublePressButton, press, pressButton, typeText } from '../support/app';
 import { buildAttack, buildMedication, buildPhoto, buildTrigger } from '../support/builders';
-import {
-  getCheckbox,
-  getRadio,
-  openDetail,
-  openEditForm,
-  openNewForm,
-  querySaveButton,
-} from './steps';
+import { getCheckbox, getRadio, openDetail, openEditForm, openNewForm } from './steps';
 
 async function saveForm(device) {
   await pressButton('Save attack');
@@ -243,13 +236,10 @@ describe('saving', () => {
   test('a double tap saves and tracks once', async () => {
     const device = await openNewForm();
     await press('checkbox', 'White');
-    const saveButton = querySaveButton();
+
     device.analytics.track.mockClear();
 
-    await runAndSettle(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await doublePressButton('Save attack');
 
     expect(await device.listAttacks()).toHaveLength(1);
     expect(device.analytics.track.mock.calls).toEqual([['action:save_attack'], ['screen:Diary']]);
@@ -268,17 +258,22 @@ describe('saving', () => {
     expect(await saveForm(device)).toMatchObject({ colors: ['white'], photos: [{}] });
   });
 
-  test('an edit opens with the stored answers and returns to the updated detail', async () => {
+  test('an edit opens with the stored answers', async () => {
     await openEditForm({ attacks: [buildAttack({ severity: 3 })] });
-    expect(getRadio('Severity 3')).toBeChecked();
 
+    expect(getRadio('Severity 3')).toBeChecked();
+  });
+
+  test('an edit returns to the updated detail', async () => {
+    await openEditForm({ attacks: [buildAttack({ severity: 3 })] });
     await press('radio', 'Severity 7');
+
     await pressButton('Save attack');
 
     expect(screen.getByText('Sunday 18 January · severity 7 of 10')).toBeOnTheScreen();
   });
 
-  test('an edit of an attack that was deleted meanwhile says so', async () => {
+  test('an edit of an attack that was deleted meanwhile shows an error', async () => {
     const attack = buildAttack();
     const device = await openEditForm({ attacks: [attack] });
     await device.runSql((sql) => deleteAttackRow(sql, attack.id));

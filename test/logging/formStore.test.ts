@@ -5,7 +5,8 @@ import { startServices } from '../../src/services/startServices';
 import { buildAttack, buildPhoto } from '../support/builders';
 import { createTestServices } from '../support/device';
 import { JPEG_BYTES } from '../support/fakes';
-import { flushPromises, listStoredPaths, openFormStore } from './formStore';
+import { flushPromises } from '../support/flushPromises';
+import { openFormStore } from './formStore';
 
 async function openForm(attack?) {
   const { device, services } = await createTestServices({ attacks: attack ? [attack] : [] });
@@ -73,7 +74,7 @@ describe('the stored draft', () => {
     await deleteAttack(services, attack.id);
 
     expect(await findResumableDraft(services)).toBeNull();
-    expect(listStoredPaths(device)).toEqual([]);
+    expect(device.listFilePaths()).toEqual([]);
   });
 });
 
@@ -84,7 +85,7 @@ describe('photos', () => {
     await getForm().addPhotos('library');
 
     expect(device.photoSource.encodePhoto).toHaveBeenCalledWith(expect.any(String), 1600);
-    expect(listStoredPaths(device)).toEqual([getForm().draft.answers.photos[0].filePath]);
+    expect(device.listFilePaths()).toEqual([getForm().draft.answers.photos[0].filePath]);
     expect(device.files.temporaryFiles.size).toBe(0);
   });
 
@@ -107,7 +108,7 @@ describe('photos', () => {
 
     await startServices(device);
 
-    expect(listStoredPaths(device)).toHaveLength(1);
+    expect(device.listFilePaths()).toHaveLength(1);
   });
 
   test('taken while Android had ended the app join the draft at launch', async () => {
@@ -121,7 +122,7 @@ describe('photos', () => {
     const getResumedForm = await openFormStore(await startServices(device));
 
     const [photo] = getResumedForm().draft.answers.photos;
-    expect(listStoredPaths(device)).toEqual([photo.filePath]);
+    expect(device.listFilePaths()).toEqual([photo.filePath]);
   });
 
   test('leave no draft when the picker is cancelled', async () => {
@@ -141,7 +142,7 @@ describe('photos', () => {
     getForm().removePhoto(getForm().draft.answers.photos[0]);
     await flushPromises();
 
-    expect(listStoredPaths(device)).toEqual([]);
+    expect(device.listFilePaths()).toEqual([]);
   });
 
   test('leave no file when the form is discarded during their import', async () => {
@@ -151,7 +152,7 @@ describe('photos', () => {
     await getForm().discardForm();
     await pendingImport;
 
-    expect(listStoredPaths(device)).toEqual([]);
+    expect(device.listFilePaths()).toEqual([]);
   });
 
   test('are as before when an edit that replaced one is discarded', async () => {
@@ -162,7 +163,7 @@ describe('photos', () => {
 
     await getForm().discardForm();
 
-    expect(listStoredPaths(device)).toEqual([photo.filePath]);
+    expect(device.listFilePaths()).toEqual([photo.filePath]);
   });
 
   test('lose only the removed file when an edit is saved', async () => {
@@ -172,6 +173,6 @@ describe('photos', () => {
 
     await getForm().saveForm();
 
-    expect(listStoredPaths(device)).toEqual([photos[1].filePath]);
+    expect(device.listFilePaths()).toEqual([photos[1].filePath]);
   });
 });

@@ -24,7 +24,7 @@ function buildWatchAttack(overrides = {}) {
 }
 
 /** Edits `attack` with `changes`, after `concurrentChanges` have reached its row. */
-async function editAttack(attack, changes, concurrentChanges = {}) {
+async function saveEdit(attack, changes, concurrentChanges = {}) {
   const { device, services } = await createTestServices({ attacks: [attack] });
   const draft = updateDraft(createEditDraft(attack), changes);
   await device.runSql((sql) => upsertAttacks(sql, [{ ...attack, ...concurrentChanges }]));
@@ -80,7 +80,7 @@ describe('an edit', () => {
       temperature: createTemperature('manual', { tempC: -3.5 }),
     });
 
-    expect(await editAttack(attack, { severity: 0 })).toEqual({
+    expect(await saveEdit(attack, { severity: 0 })).toEqual({
       ...attack,
       severity: 0,
       updatedAtMs: Date.parse('2026-01-18T12:00:00Z'),
@@ -90,25 +90,25 @@ describe('an edit', () => {
   test('keeps a temperature that was captured while the form was open', async () => {
     const temperature = createTemperature('captured', { tempC: 2 });
 
-    const savedAttack = await editAttack(buildAttack(), { severity: 5 }, { temperature });
+    const savedAttack = await saveEdit(buildAttack(), { severity: 5 }, { temperature });
 
     expect(savedAttack.temperature).toEqual(temperature);
   });
 
   test('keeps a watch revision of a field that the user did not change', async () => {
-    const savedAttack = await editAttack(buildWatchAttack(), { notes: 'Bus' }, { severity: 8 });
+    const savedAttack = await saveEdit(buildWatchAttack(), { notes: 'Bus' }, { severity: 8 });
 
     expect(savedAttack).toMatchObject({ notes: 'Bus', severity: 8 });
   });
 
   test('overrides a watch revision of a field that the user changed', async () => {
-    const savedAttack = await editAttack(buildWatchAttack(), { severity: 3 }, { severity: 8 });
+    const savedAttack = await saveEdit(buildWatchAttack(), { severity: 3 }, { severity: 8 });
 
     expect(savedAttack.severity).toBe(3);
   });
 
   test('closes the attack to further watch revisions', async () => {
-    const savedAttack = await editAttack(buildWatchAttack(), { severity: 3 });
+    const savedAttack = await saveEdit(buildWatchAttack(), { severity: 3 });
 
     expect(savedAttack.watchRevision).toBeNull();
   });
@@ -127,7 +127,7 @@ describe('an edit', () => {
 
 describe('an incomplete entry', () => {
   test('stays incomplete without a specific zone', async () => {
-    const savedAttack = await editAttack(buildWatchAttack(), { colors: ['white'] });
+    const savedAttack = await saveEdit(buildWatchAttack(), { colors: ['white'] });
 
     expect(savedAttack).toMatchObject({ incomplete: true, zones: ['hands', 'feet'] });
   });
@@ -135,7 +135,7 @@ describe('an incomplete entry', () => {
   test('is completed by a digit, which replaces the coarse zone of its group', async () => {
     const zones = ['left_thumb', 'hands', 'feet'];
 
-    const savedAttack = await editAttack(buildWatchAttack(), { zones });
+    const savedAttack = await saveEdit(buildWatchAttack(), { zones });
 
     expect(savedAttack).toMatchObject({ incomplete: false, zones: ['left_thumb', 'feet'] });
   });

@@ -60,7 +60,7 @@ test('a step back across midnight moves to the previous day', async () => {
   expect(getRadio('Custom')).toBeChecked();
 });
 
-test('a future time is refused in the sheet', async () => {
+test('a future time is rejected in the sheet', async () => {
   await openNewForm();
 
   await press('radio', 'Custom');
@@ -70,7 +70,7 @@ test('a future time is refused in the sheet', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
 });
 
-test('a start that a clock correction moved into the future is refused on save', async () => {
+test('a start that a clock correction moved into the future is rejected on save', async () => {
   const device = await openNewForm();
   await press('checkbox', 'White');
   device.clock.setTime('2026-01-18T11:00:00Z');

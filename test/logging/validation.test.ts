@@ -27,7 +27,7 @@ test('accepts a start exactly 5 minutes ahead', () => {
   expect(findInvalidField({ startedAt: parseIsoTime('2026-01-18T12:05:00Z') })).toBeUndefined();
 });
 
-test('refuses a start more than 5 minutes ahead', () => {
+test('rejects a start more than 5 minutes ahead', () => {
   expect(findInvalidField({ startedAt: parseIsoTime('2026-01-18T12:05:01Z') })).toBe('startedAt');
 });
 
@@ -41,6 +41,6 @@ test('accepts notes of 10,000 emoji', () => {
   expect(findInvalidField({ notes: '🥶'.repeat(10_000) })).toBeUndefined();
 });
 
-test('refuses notes of 10,001 characters', () => {
+test('rejects notes of 10,001 characters', () => {
   expect(findInvalidField({ notes: 'x'.repeat(10_001) })).toBe('notes');
 });

@@ -12,17 +12,17 @@ beforeEach(() => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
 });
 
-it('is available with a passcode and no biometrics', async () => {
+test('is available with a passcode and no biometrics', async () => {
   expect(await authenticator.isAvailable()).toBe(true);
 });
 
-it('succeeds with the passcode fallback enabled', async () => {
+test('succeeds with the passcode fallback enabled', async () => {
   authenticateAsync.mockResolvedValue({ success: true });
   expect(await authenticator.authenticate('Unlock')).toBe('success');
   expect(authenticateAsync.mock.lastCall[0].disableDeviceFallback).toBeFalsy();
 });
 
-it.each([
+test.each([
   ['user_cancel', 'cancelled'],
   ['system_cancel', 'cancelled'],
   ['app_cancel', 'cancelled'],
@@ -34,7 +34,7 @@ it.each([
   expect(await authenticator.authenticate('Unlock')).toBe(expected);
 });
 
-it.each(['passcode_not_set', 'not_enrolled'])(
+test.each(['passcode_not_set', 'not_enrolled'])(
   'reports %s as unavailable without a passcode',
   async (error) => {
     getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);

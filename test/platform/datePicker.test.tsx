@@ -27,7 +27,7 @@ describe.each([
     jest.spyOn(clock, 'getTimeZone').mockReturnValue(timeZone);
   });
 
-  it('passes day and maxDay as local noon', () => {
+  test('passes day and maxDay as local noon', () => {
     render(buildPicker({ maxDay: DAY + 1 }));
     expect(getNativeProps()).toMatchObject({
       timeZoneName: timeZone,
@@ -36,7 +36,7 @@ describe.each([
     });
   });
 
-  it.each(['00:00', '23:59'])('selects the local day of a choice at %s', (time) => {
+  test.each(['00:00', '23:59'])('selects the local day of a choice at %s', (time) => {
     const onSelect = jest.fn();
     render(buildPicker({ onSelect }));
     getNativeProps().onValueChange({}, new Date(`2027-01-05T${time}${offset}`));
@@ -44,7 +44,7 @@ describe.each([
   });
 });
 
-it('keeps its native callbacks across renders, so that Android keeps the dialog', () => {
+test('keeps its native callbacks across renders, so that Android keeps the dialog', () => {
   const { rerender } = render(buildPicker({ onSelect: jest.fn(), onDismiss: jest.fn() }));
   const { onValueChange, onDismiss } = getNativeProps();
   rerender(buildPicker({ onSelect: jest.fn(), onDismiss: jest.fn() }));
@@ -52,7 +52,7 @@ it('keeps its native callbacks across renders, so that Android keeps the dialog'
   expect(getNativeProps().onDismiss).toBe(onDismiss);
 });
 
-it('reports a dismissal to the latest onDismiss', () => {
+test('reports a dismissal to the latest onDismiss', () => {
   const onDismiss = jest.fn();
   render(buildPicker({ onDismiss: jest.fn() })).rerender(buildPicker({ onDismiss }));
   getNativeProps().onDismiss();

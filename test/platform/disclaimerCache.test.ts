@@ -8,16 +8,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 beforeEach(() => AsyncStorage.clear());
 
-it('is not accepted on a new install', async () => {
+test('is not accepted on a new install', async () => {
   expect(await disclaimerCache.isAccepted()).toBe(false);
 });
 
-it('remembers an acceptance', async () => {
+test('stores an acceptance', async () => {
   await disclaimerCache.setAccepted(true);
   expect(await disclaimerCache.isAccepted()).toBe(true);
 });
 
-it('leaves no key after a reset', async () => {
+test('leaves no key after a reset', async () => {
   await disclaimerCache.setAccepted(true);
   await disclaimerCache.setAccepted(false);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

@@ -24,7 +24,7 @@ function buildContentFile() {
 }
 
 describe('shareFile', () => {
-  it.each([
+  test.each([
     ['pdf', 'application/pdf', 'com.adobe.pdf'],
     ['csv', 'text/csv', 'public.comma-separated-values-text'],
     ['zip', 'application/zip', 'public.zip-archive'],
@@ -36,26 +36,26 @@ describe('shareFile', () => {
     });
   });
 
-  it('rejects when the share sheet fails', async () => {
+  test('rejects when the share sheet fails', async () => {
     shareAsync.mockRejectedValueOnce(new Error('sharing in progress'));
     await expect(fileExchange.shareFile('reports/a.pdf', 'pdf')).rejects.toThrow('in progress');
   });
 });
 
 describe('pickFile', () => {
-  it('returns null on cancellation', async () => {
+  test('returns null on cancellation', async () => {
     stubPicker(null);
     expect(await fileExchange.pickFile()).toBeNull();
   });
 
-  it('reads a content URI through a copy with its display name', async () => {
+  test('reads a content URI through a copy with its display name', async () => {
     stubPicker(buildContentFile());
     const pickedFile = await fileExchange.pickFile();
     expect(pickedFile).toMatchObject({ name: 'backup.zip', byteCount: 3 });
     expect(Array.from(await pickedFile.read(1, 10))).toEqual([5, 6]);
   });
 
-  it('deletes the copy and not the original of a content URI on close', async () => {
+  test('deletes the copy and not the original of a content URI on close', async () => {
     const original = buildContentFile();
     stubPicker(original);
     await (await fileExchange.pickFile()).close();
@@ -64,13 +64,13 @@ describe('pickFile', () => {
     expect(original.delete).not.toHaveBeenCalled();
   });
 
-  it("deletes the iOS picker's temporary copy on close", async () => {
+  test("deletes the iOS picker's temporary copy on close", async () => {
     stubPicker(createFile(Paths.cache, 'Inbox/backup.zip'));
     await (await fileExchange.pickFile()).close();
     expect(listFileUris(Paths.cache)).toEqual([]);
   });
 
-  it('rejects and deletes the partial copy when copying fails', async () => {
+  test('rejects and deletes the partial copy when copying fails', async () => {
     const original = buildContentFile();
     original.copy.mockImplementation(async (directory) => {
       createFile(directory, 'backup.zip');

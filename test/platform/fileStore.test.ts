@@ -19,27 +19,27 @@ async function readFile(filePath, offset = 0, length = 100) {
 }
 
 describe('reading and writing', () => {
-  it('appends chunks to a file in a new directory', async () => {
+  test('appends chunks to a file in a new directory', async () => {
     await writeFile('backups/1/diary.zip', [1, 2], [3]);
     expect(await readFile('backups/1/diary.zip')).toEqual([1, 2, 3]);
   });
 
-  it('truncates an existing file', async () => {
+  test('truncates an existing file', async () => {
     await writeFile('reports/a.csv', [1, 2, 3]);
     await writeFile('reports/a.csv', [9]);
     expect(await readFile('reports/a.csv')).toEqual([9]);
   });
 
-  it('reads length bytes from offset', async () => {
+  test('reads length bytes from offset', async () => {
     await writeFile('reports/a.csv', [1, 2, 3, 4]);
     expect(await readFile('reports/a.csv', 1, 2)).toEqual([2, 3]);
   });
 
-  it('rejects when the file to read is missing', async () => {
+  test('rejects when the file to read is missing', async () => {
     await expect(fileStore.openReader('photos/missing.jpg')).rejects.toThrow();
   });
 
-  it('moves an imported file out of the cache', async () => {
+  test('moves an imported file out of the cache', async () => {
     await fileStore.importFile(createFile(Paths.cache, 'Print/1.pdf', [7]).uri, 'reports/1/a.pdf');
     expect(await readFile('reports/1/a.pdf')).toEqual([7]);
     expect(listFileUris(Paths.cache)).toEqual([]);
@@ -47,17 +47,17 @@ describe('reading and writing', () => {
 });
 
 describe('deleteFile', () => {
-  it('resolves when the file and its directory are absent', async () => {
+  test('resolves when the file and its directory are absent', async () => {
     await expect(fileStore.deleteFile('reports/1/a.pdf')).resolves.toBeUndefined();
   });
 
-  it('deletes a subdirectory that becomes empty', async () => {
+  test('deletes a subdirectory that becomes empty', async () => {
     await writeFile('reports/1/a.pdf', [1]);
     await fileStore.deleteFile('reports/1/a.pdf');
     expect(new Directory(Paths.document, 'reports/1').exists).toBe(false);
   });
 
-  it('keeps the other files of the directory', async () => {
+  test('keeps the other files of the directory', async () => {
     await writeFile('reports/1/a.pdf', [1]);
     await writeFile('reports/1/b.pdf', [1]);
     await fileStore.deleteFile('reports/1/a.pdf');
@@ -66,7 +66,7 @@ describe('deleteFile', () => {
 });
 
 describe('clearCache', () => {
-  it.each(['ImagePicker/a.jpg', 'ImageManipulator/a.jpg', 'Print/a.pdf', 'PickedFiles/1/a.zip'])(
+  test.each(['ImagePicker/a.jpg', 'ImageManipulator/a.jpg', 'Print/a.pdf', 'PickedFiles/1/a.zip'])(
     'deletes %s',
     async (filePath) => {
       createFile(Paths.cache, filePath);
@@ -75,7 +75,7 @@ describe('clearCache', () => {
     },
   );
 
-  it("keeps other libraries' caches", async () => {
+  test("keeps other libraries' caches", async () => {
     const font = createFile(Paths.cache, 'Ionicons.ttf');
     await fileStore.clearCache();
     expect(font.exists).toBe(true);

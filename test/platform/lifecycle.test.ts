@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { lifecycle } from '../../src/platform/lifecycle';
 
-it.each([
+test.each([
   ['active', 'active'],
   ['background', 'background'],
   ['inactive', 'inactive'],

@@ -8,7 +8,7 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(),
 }));
 
-it('converts the settings of a US phone', () => {
+test('converts the settings of a US phone', () => {
   getLocales.mockReturnValue([
     { languageTag: 'en-US', regionCode: 'US', temperatureUnit: 'fahrenheit' },
   ]);
@@ -22,7 +22,7 @@ it('converts the settings of a US phone', () => {
   });
 });
 
-it('defaults to Celsius, 24 hours and Monday when the device reports null', () => {
+test('defaults to Celsius, 24 hours and Monday when the device reports null', () => {
   getLocales.mockReturnValue([{ languageTag: 'en', regionCode: null, temperatureUnit: null }]);
   getCalendars.mockReturnValue([{ uses24hourClock: null, firstWeekday: null }]);
   expect(getLocale()).toMatchObject({
@@ -32,7 +32,7 @@ it('defaults to Celsius, 24 hours and Monday when the device reports null', () =
   });
 });
 
-it('reads the time zone at each call', () => {
+test('reads the time zone at each call', () => {
   getCalendars.mockReturnValueOnce([{ timeZone: 'Europe/London' }]);
   getCalendars.mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }]);
   expect([clock.getTimeZone(), clock.getTimeZone()]).toEqual(['Europe/London', 'Asia/Tokyo']);

@@ -19,18 +19,18 @@ beforeEach(() => {
   Location.getCurrentPositionAsync.mockReset().mockResolvedValue(POSITION);
 });
 
-it('reports a refused permission as denied', async () => {
+test('reports a rejected permission as denied', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
   expect(await location.requestPermission()).toBe('denied');
 });
 
-it('prefers a recent position to a new fix', async () => {
+test('prefers a recent position to a new fix', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue(POSITION);
   expect(await location.getCoordinates()).toEqual({ lat: 53.79648, lon: -1.54785 });
   expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
-it('requests a low-accuracy fix without a dialog when no position is recent', async () => {
+test('requests a low-accuracy fix without a dialog when no position is recent', async () => {
   await location.getCoordinates();
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
     accuracy: Location.Accuracy.Low,
@@ -38,12 +38,12 @@ it('requests a low-accuracy fix without a dialog when no position is recent', as
   });
 });
 
-it('returns null when location services are off', async () => {
+test('returns null when location services are off', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
   expect(await location.getCoordinates()).toBeNull();
 });
 
-it.each(['ERR_LOCATION_UNAVAILABLE', 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'])(
+test.each(['ERR_LOCATION_UNAVAILABLE', 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'])(
   'returns null on %s',
   async (code) => {
     Location.getCurrentPositionAsync.mockRejectedValue(buildNativeError(code));
@@ -51,7 +51,7 @@ it.each(['ERR_LOCATION_UNAVAILABLE', 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'])(
   },
 );
 
-it('rejects on any other error', async () => {
+test('rejects on any other error', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(buildNativeError('ERR_LOCATION_UNAUTHORIZED'));
   await expect(location.getCoordinates()).rejects.toThrow('ERR_LOCATION_UNAUTHORIZED');
 });

@@ -6,12 +6,12 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-it('disables the reachability request', () => {
+test('disables the reachability request', () => {
   createNetworkMonitor();
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-it.each([
+test.each([
   [true, true],
   [false, false],
   [null, true],
@@ -20,7 +20,7 @@ it.each([
   expect(await createNetworkMonitor().isConnected()).toBe(expected);
 });
 
-it('passes a change of connection to the listener', () => {
+test('passes a change of connection to the listener', () => {
   const listener = jest.fn();
   createNetworkMonitor().subscribe(listener);
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });

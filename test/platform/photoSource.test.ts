@@ -46,25 +46,25 @@ function stubImage(width, height) {
 }
 
 describe('pickPhotos', () => {
-  it('returns denied without opening the camera when permission is refused', async () => {
+  test('returns denied without opening the camera when permission is denied', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     expect(await photoSource.pickPhotos('camera', 6)).toEqual({ status: 'denied' });
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
-  it('returns denied when Android 9 refuses the storage permission', async () => {
+  test('returns denied when Android 9 denies the storage permission', async () => {
     ImagePicker.launchCameraAsync.mockRejectedValue(
       buildNativeError('ERR_USER_REJECTED_PERMISSIONS'),
     );
     expect(await photoSource.pickPhotos('camera', 6)).toEqual({ status: 'denied' });
   });
 
-  it('rejects when the camera fails', async () => {
+  test('rejects when the camera fails', async () => {
     ImagePicker.launchCameraAsync.mockRejectedValue(buildNativeError('ERR_FAILED_TO_PICK_MEDIA'));
     await expect(photoSource.pickPhotos('camera', 6)).rejects.toThrow('ERR_FAILED_TO_PICK_MEDIA');
   });
 
-  it.each([
+  test.each([
     { canceled: true, assets: null },
     { canceled: false, assets: [] },
   ])('returns cancelled for %j', async (result) => {
@@ -72,7 +72,7 @@ describe('pickPhotos', () => {
     expect(await photoSource.pickPhotos('library', 6)).toEqual({ status: 'cancelled' });
   });
 
-  it('picks up to maxCount library photos without a permission request', async () => {
+  test('picks up to maxCount library photos without a permission request', async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({
       canceled: false,
       assets: [{ uri: 'file:///a.heic' }],
@@ -89,7 +89,7 @@ describe('pickPhotos', () => {
 });
 
 describe('getPendingPhotoUris', () => {
-  it('returns the photo that was taken while the activity was destroyed', async () => {
+  test('returns the photo that was taken while the activity was destroyed', async () => {
     ImagePicker.getPendingResultAsync.mockResolvedValue({
       canceled: false,
       assets: [{ uri: 'file:///a.jpg' }],
@@ -97,7 +97,7 @@ describe('getPendingPhotoUris', () => {
     expect(await photoSource.getPendingPhotoUris()).toEqual(['file:///a.jpg']);
   });
 
-  it.each([null, { canceled: true, assets: null }, { code: 'ERR', message: 'failed' }])(
+  test.each([null, { canceled: true, assets: null }, { code: 'ERR', message: 'failed' }])(
     'returns no URI for %j',
     async (result) => {
       ImagePicker.getPendingResultAsync.mockResolvedValue(result);
@@ -109,7 +109,7 @@ describe('getPendingPhotoUris', () => {
 describe('encodePhoto', () => {
   const createPickedUri = () => createFile(Paths.cache, 'ImagePicker/a.heic').uri;
 
-  it.each([
+  test.each([
     [4000, 3000, 1000, 750],
     [3000, 4000, 750, 1000],
     [800, 600, 800, 600],
@@ -118,14 +118,14 @@ describe('encodePhoto', () => {
     expect(await photoSource.encodePhoto(createPickedUri(), 1000)).toMatchObject({ width, height });
   });
 
-  it("replaces the picker's copy with a JPEG", async () => {
+  test("replaces the picker's copy with a JPEG", async () => {
     stubImage(800, 600);
     const { temporaryUri } = await photoSource.encodePhoto(createPickedUri(), 1000);
     expect(temporaryUri).toMatch(/\.jpeg$/);
     expect(listFileUris(Paths.cache)).toEqual([temporaryUri]);
   });
 
-  it("frees the picker's copy and native memory when decoding fails", async () => {
+  test("frees the picker's copy and native memory when decoding fails", async () => {
     const context = stubImage(800, 600);
     context.renderAsync.mockRejectedValue(new Error('corrupted image'));
     await expect(photoSource.encodePhoto(createPickedUri(), 1000)).rejects.toThrow('corrupted');
@@ -134,7 +134,7 @@ describe('encodePhoto', () => {
   });
 });
 
-it('creates a base64 thumbnail and leaves only the stored photo', async () => {
+test('creates a base64 thumbnail and leaves only the stored photo', async () => {
   const photo = createFile(Paths.document, 'photos/a.jpg');
   stubImage(1600, 1200);
   expect(await photoSource.createThumbnailBase64('photos/a.jpg', 400)).toBe('AQID');

@@ -6,7 +6,7 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 const A4_PAGE = { width: 595.28, height: 841.89, margin: 36 };
 
-it('prints at the page size in whole points, with margins and unscaled text', async () => {
+test('prints at the page size in whole points, with margins and unscaled text', async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
   expect(await printer.printToPdf('<p>Hi</p>', A4_PAGE)).toBe('file:///cache/Print/1.pdf');
   expect(printToFileAsync).toHaveBeenLastCalledWith({
@@ -18,7 +18,7 @@ it('prints at the page size in whole points, with margins and unscaled text', as
   });
 });
 
-it('rejects when the reply has no uri', async () => {
+test('rejects when the reply has no uri', async () => {
   printToFileAsync.mockResolvedValue({});
   await expect(printer.printToPdf('', A4_PAGE)).rejects.toThrow('without a uri');
 });

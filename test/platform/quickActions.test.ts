@@ -27,19 +27,19 @@ async function launchApp(launchAction?) {
   return { quickActions, listener, installedAction: setItems.mock.lastCall[0][0] };
 }
 
-it('installs the action and delivers nothing on an ordinary launch', async () => {
+test('installs the action and delivers nothing on an ordinary launch', async () => {
   const { listener, installedAction } = await launchApp();
   expect(installedAction.title).toBe('Attack now');
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('delivers a use while the app runs', async () => {
+test('delivers a use while the app runs', async () => {
   const { listener, installedAction } = await launchApp();
   addListener.mock.lastCall[0](installedAction);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it('delivers the launching use to the first subscription only', async () => {
+test('delivers the launching use to the first subscription only', async () => {
   const { installedAction } = await launchApp();
   const { quickActions, listener } = await launchApp(installedAction);
   quickActions.subscribe(listener);
@@ -47,21 +47,21 @@ it('delivers the launching use to the first subscription only', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it('delivers the launching use of consecutive cold starts', async () => {
+test('delivers the launching use of consecutive cold starts', async () => {
   const firstLaunch = await launchApp();
   const secondLaunch = await launchApp(firstLaunch.installedAction);
   const { listener } = await launchApp(secondLaunch.installedAction);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it('ignores the launching intent that Android repeats from Recents', async () => {
+test('ignores the launching intent that Android repeats from Recents', async () => {
   const { installedAction } = await launchApp();
   await launchApp(installedAction);
   const { listener } = await launchApp(installedAction);
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('delivers the launching use when installing fails', async () => {
+test('delivers the launching use when installing fails', async () => {
   const { installedAction } = await launchApp();
   const error = new Error('no current activity');
   setItems.mockRejectedValueOnce(error);

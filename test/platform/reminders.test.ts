@@ -28,7 +28,7 @@ beforeEach(() => {
   );
 });
 
-it.each([
+test.each([
   [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
   [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
@@ -38,12 +38,12 @@ it.each([
   expect(await reminders.getPermission()).toBe(expected);
 });
 
-it('reports a refused request as denied even if Android would ask again', async () => {
+test('reports a rejected request as denied even if Android would ask again', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   expect(await reminders.requestPermission()).toBe('denied');
 });
 
-it('uses a channel that is private on the lock screen, on Android only', async () => {
+test('uses a channel that is private on the lock screen, on Android only', async () => {
   await reminders.replaceReminders([REMINDER]);
   const expectedCall = [
     scheduledRequests[0].trigger.channelId,
@@ -56,7 +56,7 @@ it('uses a channel that is private on the lock screen, on Android only', async (
   );
 });
 
-it('replaces the earlier reminders', async () => {
+test('replaces the earlier reminders', async () => {
   await reminders.replaceReminders([{ ...REMINDER, fireAtMs: 1 }]);
   await reminders.replaceReminders([REMINDER]);
   expect(scheduledRequests).toMatchObject([
@@ -67,13 +67,13 @@ it('replaces the earlier reminders', async () => {
   ]);
 });
 
-it('cancels every reminder for an empty list', async () => {
+test('cancels every reminder for an empty list', async () => {
   await reminders.replaceReminders([REMINDER]);
   await reminders.replaceReminders([]);
   expect(scheduledRequests).toEqual([]);
 });
 
-it('rejects when scheduling fails', async () => {
+test('rejects when scheduling fails', async () => {
   Notifications.scheduleNotificationAsync.mockRejectedValue(new Error('failed to schedule'));
   await expect(reminders.replaceReminders([REMINDER])).rejects.toThrow('failed to schedule');
 });

@@ -4,7 +4,7 @@ import { openSqlConnection } from '../../src/platform/sqlConnection';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
-it('binds the parameters and returns the changed row count', async () => {
+test('binds the parameters and returns the changed row count', async () => {
   const runAsync = jest.fn(async () => ({ changes: 2, lastInsertRowId: 9 }));
   openDatabaseAsync.mockResolvedValue({ runAsync });
   const connection = await openSqlConnection();
@@ -12,7 +12,7 @@ it('binds the parameters and returns the changed row count', async () => {
   expect(runAsync).toHaveBeenCalledWith('UPDATE attacks SET severity = ?', [null]);
 });
 
-it('rejects when the database cannot be opened', async () => {
+test('rejects when the database cannot be opened', async () => {
   openDatabaseAsync.mockRejectedValue(new Error('unable to open database file'));
   await expect(openSqlConnection()).rejects.toThrow('unable to open');
 });

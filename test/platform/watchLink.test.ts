@@ -3,23 +3,23 @@ import { createWatchLink } from '../../src/platform/watchLink';
 describe('without the native module', () => {
   const watchLink = createWatchLink(null);
 
-  it('is unsupported and has an empty inbox', async () => {
+  test('is unsupported and has an empty inbox', async () => {
     expect(await watchLink.getStatus()).toBe('unsupported');
     expect(await watchLink.readInbox()).toEqual([]);
   });
 
-  it('discards a message', async () => {
+  test('discards a message', async () => {
     await expect(watchLink.sendMessage('{}')).resolves.toBeUndefined();
   });
 });
 
 describe('with the native module', () => {
-  it('rejects when the inbox is unreadable', async () => {
+  test('rejects when the inbox is unreadable', async () => {
     const watchLink = createWatchLink({ readInbox: () => Promise.reject(new Error('unreadable')) });
     await expect(watchLink.readInbox()).rejects.toThrow('unreadable');
   });
 
-  it('listens to onChange until it is unsubscribed', () => {
+  test('listens to onChange until it is unsubscribed', () => {
     const listeners = new Map();
     const addListener = (name, listener) => {
       listeners.set(name, listener);

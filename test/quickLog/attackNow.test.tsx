@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openTab, pressButton, renderApp, runAndSettle } from '../support/app';
+import { launchApp, pressButton, renderApp, renderTab, runAndSettle } from '../support/app';
 import { createTestDevice, type DeviceOptions } from '../support/device';
 
 async function launchByQuickAction(options?: DeviceOptions) {
@@ -36,7 +36,7 @@ describe('the button', () => {
     expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
   });
 
-  test('says so when a second tap adds nothing', async () => {
+  test('reports a duplicate tap', async () => {
     await renderApp();
     await pressButton('Attack now');
 
@@ -78,9 +78,8 @@ describe('the quick action', () => {
     expect(screen.queryByText(/12:00/)).not.toBeOnTheScreen();
   });
 
-  test('brings the Diary forward', async () => {
-    const device = await renderApp();
-    await openTab('Settings');
+  test('navigates to the Diary', async () => {
+    const device = await renderTab('Settings');
     await pressButton('Medications');
 
     await runAndSettle(device.quickActions.triggerAction);
@@ -99,8 +98,7 @@ describe('the quick action', () => {
   });
 
   test('leaves a sheet open', async () => {
-    const device = await renderApp();
-    await openTab('Settings');
+    const device = await renderTab('Settings');
     await pressButton('Medications');
     await pressButton('Add medication');
 

@@ -5,7 +5,7 @@ import { deleteAttack } from '../../src/services/attacks/deleteAttack';
 import { chooseBand, stopTimer } from '../../src/services/quickLog/attackTimer';
 import { recordAttackNow } from '../../src/services/quickLog/recordAttackNow';
 import { createTestServices } from '../support/device';
-import { editAttack } from '../watch/support';
+import { editAttack } from '../support/editAttack';
 
 async function startTimer() {
   const { device, services } = await createTestServices();
@@ -103,7 +103,7 @@ test('ends when its attack is deleted', async () => {
   expect(await getTimer()).toBeNull();
 });
 
-test('a stop does not bring back a deleted attack', async () => {
+test('a stop does not restore a deleted attack', async () => {
   const { device, services, attackId, timer } = await startTimer();
   await deleteAttack(services, attackId);
 

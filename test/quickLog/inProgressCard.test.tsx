@@ -15,7 +15,7 @@ function resumeAppAfter(device: TestDevice, durationMs: number) {
   return runAndSettle(() => device.lifecycle.setState('active'));
 }
 
-test('shows the elapsed time in place of "Attack now"', async () => {
+test('shows the elapsed time instead of "Attack now"', async () => {
   const device = await startAttack();
 
   await resumeAppAfter(device, 9 * MINUTE_MS);
@@ -108,7 +108,7 @@ test('asks for the duration when the timer expired since the last render', async
   expect(screen.getByText('How long did it last?')).toBeOnTheScreen();
 });
 
-test('a forgotten card does not hide "Attack now"', async () => {
+test('an expired timer does not hide "Attack now"', async () => {
   const device = await startAttack();
 
   await resumeAppAfter(device, 3 * DAY_MS);

@@ -1,26 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, pressButton, renderApp, runAndSettle } from '../support/app';
-import type { DeviceOptions } from '../support/device';
+import { leaveAndResumeApp, press, pressButton, renderTab } from '../support/app';
 
 const DENIED_MESSAGE = /^Notifications are off for Mitten/;
-
-async function openSettings(options?: DeviceOptions) {
-  const device = await renderApp(options);
-  await openTab('Settings');
-  return device;
-}
 
 function toggleReminder() {
   return press('switch', 'Evening reminder');
 }
 
 function changePermissionOutsideApp(device, permission) {
-  return runAndSettle(() => {
-    device.lifecycle.setState('background');
-    device.reminders.setPermission(permission);
-    device.lifecycle.setState('active');
-  });
+  return leaveAndResumeApp(device, () => device.reminders.setPermission(permission));
 }
 
 function getFirstFireTimeMs(device) {
@@ -28,14 +17,14 @@ function getFirstFireTimeMs(device) {
 }
 
 test('is off by default, and requests no permission', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
 
   expect(screen.getByRole('switch', { name: 'Evening reminder' })).not.toBeChecked();
   expect(device.reminders.requestPermission).not.toHaveBeenCalled();
 });
 
 test('schedules 20:00 when it is turned on', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
 
   await toggleReminder();
 
@@ -43,7 +32,7 @@ test('schedules 20:00 when it is turned on', async () => {
 });
 
 test('schedules the time that is saved in the sheet', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
   await toggleReminder();
 
   await pressButton('Reminder time, 20:00');
@@ -55,7 +44,7 @@ test('schedules the time that is saved in the sheet', async () => {
 });
 
 test('keeps the time when the sheet is closed without saving', async () => {
-  await openSettings({ settings: { reminderOn: true } });
+  await renderTab('Settings', { settings: { reminderOn: true } });
 
   await pressButton('Reminder time, 20:00');
   await pressButton('1 hour later');
@@ -65,7 +54,7 @@ test('keeps the time when the sheet is closed without saving', async () => {
 });
 
 test('explains a denied permission and links to the system settings', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
   device.reminders.setDialogAnswer('denied');
 
   await toggleReminder();
@@ -75,8 +64,8 @@ test('explains a denied permission and links to the system settings', async () =
   expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
-test('starts working when a denied permission is granted later', async () => {
-  const device = await openSettings();
+test('schedules when a denied permission is granted later', async () => {
+  const device = await renderTab('Settings');
   device.reminders.setDialogAnswer('denied');
   await toggleReminder();
 
@@ -87,7 +76,7 @@ test('starts working when a denied permission is granted later', async () => {
 });
 
 test('explains a permission that is revoked later', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
   await toggleReminder();
 
   await changePermissionOutsideApp(device, 'denied');
@@ -96,7 +85,7 @@ test('explains a permission that is revoked later', async () => {
 });
 
 test('offers the permission request when reminderOn is true without one', async () => {
-  const device = await openSettings({ settings: { reminderOn: true } });
+  const device = await renderTab('Settings', { settings: { reminderOn: true } });
 
   await pressButton('Allow notifications');
 
@@ -104,7 +93,7 @@ test('offers the permission request when reminderOn is true without one', async 
 });
 
 test('hides the reminder when dailyScoreOn is false', async () => {
-  await openSettings({ settings: { dailyScoreOn: false } });
+  await renderTab('Settings', { settings: { dailyScoreOn: false } });
 
   expect(screen.queryByRole('switch', { name: 'Evening reminder' })).toBeNull();
 });

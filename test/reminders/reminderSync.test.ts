@@ -3,9 +3,9 @@ import { parseIsoDate } from '../../src/domain/time/calendar';
 import { updateCheckInAnswer } from '../../src/services/checkIns';
 import { deleteAllData } from '../../src/services/deleteAllData';
 import { startReminderSync } from '../../src/services/reminders/startReminderSync';
-import { yieldToEventLoop } from '../../src/services/scheduling';
 import { buildCheckIn } from '../support/builders';
 import { createTestServices, type DeviceOptions } from '../support/device';
+import { flushPromises } from '../support/flushPromises';
 
 const TODAY = parseIsoDate('2026-01-18');
 
@@ -16,7 +16,7 @@ async function startSync(options: DeviceOptions = {}) {
   });
   device.reminders.setPermission('granted');
   const stopSync = startReminderSync(services);
-  await yieldToEventLoop();
+  await flushPromises();
   return {
     device,
     services,
@@ -26,7 +26,7 @@ async function startSync(options: DeviceOptions = {}) {
     },
     /** Waits for the running sync. Each time is UTC, as YYYY-MM-DDTHH:mm. */
     async listFireTimes() {
-      await yieldToEventLoop();
+      await flushPromises();
       return device.reminders
         .listScheduledReminders()
         .map(({ fireAtMs }) => new Date(fireAtMs).toISOString().slice(0, 16));
@@ -102,7 +102,7 @@ test('does not reschedule after a write that leaves the plan unchanged', async (
   const { device, changeSettings } = await startSync();
 
   await changeSettings({ unit: 'F' });
-  await yieldToEventLoop();
+  await flushPromises();
 
   expect(device.reminders.replaceReminders).toHaveBeenCalledTimes(1);
 });
@@ -146,7 +146,7 @@ test('reschedules the previous plan after a replacement fails midway', async () 
     throw error;
   });
   await changeSettings({ reminderMinuteOfDay: 21 * 60 });
-  await yieldToEventLoop();
+  await flushPromises();
 
   await changeSettings({ reminderMinuteOfDay: 20 * 60 });
 

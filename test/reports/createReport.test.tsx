@@ -1,15 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PRINT_TIMEOUT_MS } from '../../src/services/reports/createPdfReport';
-import { pickDate, press, pressButton, runAndSettle } from '../support/app';
+import {
+  doublePressButton,
+  leaveAndResumeApp,
+  pickDate,
+  press,
+  pressButton,
+  runAndSettle,
+} from '../support/app';
 import { buildAttack, buildPhoto } from '../support/builders';
 import type { TestDevice } from '../support/device';
-import { listStoredReports, openCsvOptions, openPdfOptions, readSharedText } from './reportScreens';
+import { listStoredReports, openCsvOptions, openPdfOptions, readSharedText } from './steps';
 
 const getCreateButton = () => screen.getByRole('button', { name: 'Create PDF' });
 
-/** Holds the next print until the test calls `finish` or `fail`. */
-function stallPrinter(device: TestDevice) {
+/** Keeps the next print pending until the test calls `finish` or `fail`. */
+function deferNextPrint(device: TestDevice) {
   let resolvePrint;
   let rejectPrint;
   device.printer.printToPdf.mockReturnValueOnce(
@@ -72,7 +79,7 @@ describe('options', () => {
     expect(screen.getByText(/Only the latest 48 of 50 photos fit/)).toBeOnTheScreen();
   });
 
-  test('leaves out a section that is switched off', async () => {
+  test('omits a section that is switched off', async () => {
     const device = await openPdfOptions({ attacks: [buildAttack({ notes: 'Private note' })] });
 
     await press('switch', 'Attack table');
@@ -108,18 +115,14 @@ describe('success', () => {
 
   test('creates one report on a double tap', async () => {
     const device = await openPdfOptions();
-    const button = getCreateButton();
 
-    await runAndSettle(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton('Create PDF');
 
     expect(await listStoredReports(device)).toHaveLength(1);
   });
 
   test('shows progress while printing', async () => {
-    stallPrinter(await openPdfOptions());
+    deferNextPrint(await openPdfOptions());
 
     await pressButton('Create PDF');
 
@@ -140,7 +143,7 @@ describe('failure', () => {
   });
 
   test('suggests a smaller report after the printer timeout', async () => {
-    stallPrinter(await openPdfOptions());
+    deferNextPrint(await openPdfOptions());
     await pressButton('Create PDF');
 
     await act(() => jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS));
@@ -164,7 +167,7 @@ describe('failure', () => {
 describe('leaving during generation', () => {
   test('lists the finished report without opening the share sheet', async () => {
     const device = await openPdfOptions();
-    const printer = stallPrinter(device);
+    const printer = deferNextPrint(device);
     await pressButton('Create PDF');
 
     await pressButton('Back');
@@ -175,7 +178,7 @@ describe('leaving during generation', () => {
   });
 
   test('shows a failure as a toast', async () => {
-    const printer = stallPrinter(await openPdfOptions());
+    const printer = deferNextPrint(await openPdfOptions());
     await pressButton('Create PDF');
 
     await pressButton('Back');
@@ -186,11 +189,10 @@ describe('leaving during generation', () => {
 
   test('opens no share sheet after the app was in the background', async () => {
     const device = await openPdfOptions();
-    const printer = stallPrinter(device);
+    const printer = deferNextPrint(device);
     await pressButton('Create PDF');
 
-    await runAndSettle(() => device.lifecycle.setState('background'));
-    await runAndSettle(() => device.lifecycle.setState('active'));
+    await leaveAndResumeApp(device);
     await printer.finish();
 
     expect(screen.getByText('Your PDF report is ready in Past reports')).toBeOnTheScreen();

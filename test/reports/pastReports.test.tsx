@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTab, pressButton, restartApp } from '../support/app';
-import { listStoredReports, openCsvOptions, openReportsTab } from './reportScreens';
+import { listStoredReports, openCsvOptions, openReportsTab } from './steps';
 
 async function openPastReport() {
   const device = await openCsvOptions();

@@ -16,7 +16,7 @@ export function buildNumberedAttacks(attackCount: number, intervalMinutes = 30) 
 }
 
 /** 200 attacks up to mid-January 2026 that fill every part of page 1 with the longest names. */
-export function buildCrowdedDiary() {
+export function buildWorstCaseDiary() {
   const createName = (index: number) => `${index} WIDE NAME 手袋 `.repeat(6).slice(0, 59) + 'W';
   const triggers = Array.from({ length: 12 }, (_, index) =>
     buildTrigger({ label: createName(index) }),

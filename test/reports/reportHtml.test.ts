@@ -8,6 +8,7 @@ import { parseIsoDate } from '../../src/domain/time/calendar';
 import { buildReportHtml } from '../../src/services/reports/buildReportHtml';
 import {
   buildAttack,
+  buildAttackOn,
   buildCheckIn,
   buildMedication,
   buildPhoto,
@@ -37,10 +38,6 @@ function extractText(html: string) {
 async function buildPages(options: DeviceOptions, sections = ALL_PDF_SECTIONS) {
   const { html } = await buildReport(options, sections);
   return html.split('<section class="page">').slice(1).map(extractText);
-}
-
-function buildAttackOn(isoDate: string, overrides = {}) {
-  return buildAttack({ startedAt: `${isoDate}T09:00:00Z`, ...overrides });
 }
 
 describe('page 1', () => {

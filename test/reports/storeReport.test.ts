@@ -15,7 +15,7 @@ const createDiary = () => createTestServices({ attacks: [buildAttack()] });
 
 async function expectNoReport(device: TestDevice) {
   expect(await device.runSql(listReports)).toEqual([]);
-  expect([...device.files.storedFiles.keys()]).toEqual([]);
+  expect(device.listFilePaths()).toEqual([]);
 }
 
 test('gives 2 reports of the same range separate files', async () => {

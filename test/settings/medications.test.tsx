@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { listMedications } from '../../src/data/medications';
 import { parseIsoDate } from '../../src/domain/time/calendar';
-import { openTab, pickDate, pressButton, renderApp, typeText } from '../support/app';
+import { pickDate, pressButton, renderTab, typeText } from '../support/app';
 import { buildMedication } from '../support/builders';
 import type { DeviceOptions } from '../support/device';
 
 async function openMedications(options?: DeviceOptions) {
-  const device = await renderApp(options);
-  await openTab('Settings');
+  const device = await renderTab('Settings', options);
   await pressButton('Medications');
   return device;
 }
@@ -27,7 +26,7 @@ test('adds a medication with a trimmed name and a start date', async () => {
   ).toBeOnTheScreen();
 });
 
-test('refuses a name of 61 characters with an inline hint', async () => {
+test('rejects a name of 61 characters with an inline hint', async () => {
   const device = await openMedications();
 
   await pressButton('Add medication');
@@ -38,7 +37,7 @@ test('refuses a name of 61 characters with an inline hint', async () => {
   expect(await device.runSql(listMedications)).toEqual([]);
 });
 
-test('refuses a stop date before the start date', async () => {
+test('rejects a stop date before the start date', async () => {
   const medication = buildMedication({ startDay: parseIsoDate('2026-01-10') });
   const device = await openMedications({ medications: [medication] });
 

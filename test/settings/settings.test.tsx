@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../src/data/settings';
-import { openTab, press, pressButton, renderApp } from '../support/app';
+import { openTab, press, pressButton, renderTab } from '../support/app';
 import { buildAttack } from '../support/builders';
-
-async function openSettings(options) {
-  const device = await renderApp(options);
-  await openTab('Settings');
-  return device;
-}
 
 test.each([
   ['Appearance', 'Dark', { appearance: 'dark' }],
@@ -16,7 +10,7 @@ test.each([
   ['Week starts on', 'Saturday', { weekStart: 6 }],
   ['Condition type', 'Primary', { conditionType: 'primary' }],
 ])('stores the choice for "%s"', async (title, choice, expectedSettings) => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
 
   await pressButton(new RegExp(`^${title}`));
   await press('radio', choice);
@@ -25,7 +19,7 @@ test.each([
 });
 
 test('passes the chosen appearance to the system', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
 
   await pressButton(/^Appearance/);
   await press('radio', 'Dark');
@@ -34,7 +28,7 @@ test('passes the chosen appearance to the system', async () => {
 });
 
 test('a failed write shows an error and keeps the stored value', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
   device.failStatements(/INSERT INTO settings/);
 
   await press('switch', 'Usage data');
@@ -44,7 +38,7 @@ test('a failed write shows an error and keeps the stored value', async () => {
 });
 
 test('an open sheet hides the screen from screen readers', async () => {
-  await openSettings();
+  await renderTab('Settings');
 
   await pressButton(/^Appearance/);
 
@@ -53,13 +47,13 @@ test('an open sheet hides the screen from screen readers', async () => {
 
 describe('analytics', () => {
   test('records screen names only', async () => {
-    const device = await openSettings();
+    const device = await renderTab('Settings');
 
     expect(device.analytics.track.mock.calls).toEqual([['screen:Diary'], ['screen:Settings']]);
   });
 
   test('records nothing after the opt-out', async () => {
-    const device = await openSettings();
+    const device = await renderTab('Settings');
     await press('switch', 'Usage data');
     device.analytics.track.mockClear();
 
@@ -71,7 +65,7 @@ describe('analytics', () => {
 
 describe('Delete all data', () => {
   test('keeps the diary when the second confirmation is declined', async () => {
-    const device = await openSettings({ attacks: [buildAttack()] });
+    const device = await renderTab('Settings', { attacks: [buildAttack()] });
 
     await pressButton('Delete all data');
     await pressButton('Continue');
@@ -81,7 +75,7 @@ describe('Delete all data', () => {
   });
 
   test('returns to the first run after both confirmations', async () => {
-    const device = await openSettings({ attacks: [buildAttack()] });
+    const device = await renderTab('Settings', { attacks: [buildAttack()] });
 
     await pressButton('Delete all data');
     await pressButton('Continue');

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTriggers } from '../../src/data/triggers';
-import { openTab, pressButton, renderApp, typeText } from '../support/app';
+import { pressButton, renderTab, typeText } from '../support/app';
 import { buildAttack, buildTrigger } from '../support/builders';
 
 async function openTriggers(options) {
-  const device = await renderApp(options);
-  await openTab('Settings');
+  const device = await renderTab('Settings', options);
   await pressButton('Triggers');
   return device;
 }
@@ -42,7 +41,7 @@ test.each([
   ['blank', '  ', 'Enter a name for the trigger.'],
   ['over-long', 'x'.repeat(61), 'Keep the name to 60 characters or fewer.'],
   ['duplicate', 'COLD', 'You already have a trigger called "Cold".'],
-])('refuses a rename to a %s label', async (_, label, expectedMessage) => {
+])('rejects a rename to a %s label', async (_, label, expectedMessage) => {
   await openTriggers({ triggers: [buildTrigger()] });
 
   await submitLabel(/^Freezer aisle/, label);

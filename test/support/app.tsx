@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { App } from '../../app/App';
 import { parseIsoDate } from '../../src/domain/time/calendar';
@@ -6,6 +7,8 @@ import { createTestDevice, type DeviceOptions, type TestDevice } from './device'
 
 const SETTLE_STEP_MS = 20;
 const SETTLE_STEP_COUNT = 3;
+
+type TabName = 'Diary' | 'Insights' | 'Reports' | 'Settings';
 
 /** Runs `action` and the work that it starts, including renders and the queries of their effects. */
 export async function runAndSettle(action: () => unknown = () => undefined) {
@@ -43,8 +46,36 @@ export function pressButton(name: string | RegExp) {
   return press('button', name);
 }
 
-export function openTab(name: 'Diary' | 'Insights' | 'Reports' | 'Settings') {
+export function openTab(name: TabName) {
   return press('tab', name);
+}
+
+export async function renderTab(name: TabName, options?: DeviceOptions) {
+  const device = await renderApp(options);
+  await openTab(name);
+  return device;
+}
+
+/** Both presses arrive before the next render. */
+export async function doublePressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await runAndSettle(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export function pressAndroidBack() {
+  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Moves the app to the background, runs `action`, and moves it back to the foreground. */
+export function leaveAndResumeApp(device: TestDevice, action?: () => void) {
+  return runAndSettle(() => {
+    device.lifecycle.setState('background');
+    action?.();
+    device.lifecycle.setState('active');
+  });
 }
 
 export async function typeText(label: string, text: string) {

@@ -30,6 +30,14 @@ export function buildAttack({
   };
 }
 
+export function buildAttackOn(isoDate: string, overrides: AttackOverrides = {}) {
+  return buildAttack({ startedAt: `${isoDate}T08:30:00+00:00`, ...overrides });
+}
+
+export function buildAttacksOn(...isoDates: string[]) {
+  return isoDates.map((isoDate) => buildAttackOn(isoDate));
+}
+
 export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
   const id = randomUUID();
   return {

@@ -13,6 +13,7 @@ import type { Attack } from '../../src/domain/attack';
 import type { CheckIn } from '../../src/domain/checkIn';
 import type { Medication } from '../../src/domain/medication';
 import type { DeviceLocale, Settings } from '../../src/domain/settings';
+import { ALL_DAYS } from '../../src/domain/time/calendar';
 import type { Trigger } from '../../src/domain/trigger';
 import type { AppDependencies } from '../../src/services/dependencies';
 import { openDiary } from '../../src/services/openDiary';
@@ -135,9 +136,9 @@ export async function createTestDevice(options: DeviceOptions = {}) {
     },
     /** Runs `task` outside the app, which is not notified. */
     runSql: <Result>(task: SqlTask<Result>) => task(directConnection),
+    listFilePaths: () => [...files.storedFiles.keys()].sort(),
     /** Returns up to 500 attacks, oldest first. */
-    listAttacks: () =>
-      listAttackBatch(directConnection, { startDay: 0, endDay: 100_000 }, undefined),
+    listAttacks: () => listAttackBatch(directConnection, ALL_DAYS, undefined),
   };
 
   if (!options.isFirstRun && !options.databaseBytes) {

@@ -2,7 +2,7 @@ import { getFileBytes, type MemoryFileStore } from '../../dev/node/memoryFileSto
 import type { LifecycleState, PermissionStatus, Reminder } from '../../src/services/ports/device';
 import type { InboxMessage, WatchStatus } from '../../src/services/ports/watch';
 
-export function createEmitter<Value = void>() {
+function createEmitter<Value = void>() {
   const listeners = new Set<(value: Value) => void>();
   return {
     emit: (value: Value) => listeners.forEach((listener) => listener(value)),
@@ -13,7 +13,7 @@ export function createEmitter<Value = void>() {
   };
 }
 
-/** It stands still until a test moves it. Jest's fake timers do not move it. */
+/** The time changes only by `setTime` and `advanceTime`, not by Jest's fake timers. */
 export function createFakeClock(isoTime: string, initialTimeZone: string) {
   let nowMs = Date.parse(isoTime);
   let timeZone = initialTimeZone;

@@ -165,7 +165,7 @@ describe('permission', () => {
     expect(worker.source.getHourlyTemp).not.toHaveBeenCalled();
   });
 
-  test('a lapsed one-time grant still uses the stored position', async () => {
+  test('an expired one-time grant still uses the stored position', async () => {
     const { worker, attack } = await saveWhileOffline();
 
     worker.device.location.setPermission('undetermined');

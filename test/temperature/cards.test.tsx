@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTemperature } from '../../src/domain/temperature';
 import { press, pressButton, renderApp, runAndSettle } from '../support/app';
 import { buildAttack } from '../support/builders';
-import { logAttack, openAttackDetail, openFilledForm, renderAppWithSource } from './screens';
+import { logAttack, openAttackDetail, openFilledForm, renderAppWithSource } from './steps';
 
 describe('the form', () => {
   test('starts the steppers at the latest reading, and saves the result as manual', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../src/data/settings';
 import { openTab, press, pressButton, renderApp, runAndSettle } from '../support/app';
-import { logAttack, openAttackDetail, openFilledForm, renderAppWithSource } from './screens';
+import { logAttack, openAttackDetail, openFilledForm, renderAppWithSource } from './steps';
 
 describe('an undetermined permission', () => {
   test('does not interrupt a save', async () => {
@@ -35,7 +35,7 @@ describe('an undetermined permission', () => {
     expect(screen.queryByText('Not captured')).toBeNull();
   });
 
-  test('is offered on Attack detail in place of the settings link', async () => {
+  test('is offered on Attack detail instead of the settings link', async () => {
     await renderAppWithSource({ permission: 'undetermined' });
     await logAttack();
 

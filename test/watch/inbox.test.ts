@@ -3,9 +3,9 @@ import { deleteAllData } from '../../src/services/deleteAllData';
 import { startWatchSync } from '../../src/services/watch/startWatchSync';
 import { createTestServices } from '../support/device';
 import { dumpTables } from '../support/dumpTables';
+import { editAttack } from '../support/editAttack';
 import {
   buildEntryMessage,
-  editAttack,
   ENTRY_ID,
   listSentMessages,
   OTHER_ENTRY_ID,

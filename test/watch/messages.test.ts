@@ -40,7 +40,7 @@ test('decodes the fields of an entry, and keeps its UTC offset', () => {
   );
 });
 
-test('rejects a UTC offset that the database would refuse', () => {
+test('rejects a UTC offset that the database would reject', () => {
   const body = buildEntryMessage({ startedAt: '2026-01-18T11:30:00+19:00' });
 
   expect(parseEntryMessage(body)).toEqual({ isValid: false, reason: 'invalid startedAt' });

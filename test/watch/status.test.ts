@@ -7,14 +7,8 @@ import { recordAttackNow } from '../../src/services/quickLog/recordAttackNow';
 import { startWatchSync } from '../../src/services/watch/startWatchSync';
 import { buildAttack } from '../support/builders';
 import { createTestServices } from '../support/device';
-import {
-  editAttack,
-  ENTRY_ID,
-  listSentMessages,
-  receiveEntry,
-  runAndSync,
-  startSyncedPhone,
-} from './support';
+import { editAttack } from '../support/editAttack';
+import { ENTRY_ID, listSentMessages, receiveEntry, runAndSync, startSyncedPhone } from './support';
 
 test("sends today's count at start", async () => {
   const attacks = [buildAttack(), buildAttack({ startedAt: '2026-01-17T23:59:00Z' })];

@@ -1,11 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { findAttack } from '../../src/data/attackQueries';
-import { type Answers, createEditDraft, updateDraft } from '../../src/domain/logging/draft';
-import { saveAttack } from '../../src/services/attacks/saveAttack';
-import type { Services } from '../../src/services/dependencies';
 import { startWatchSync } from '../../src/services/watch/startWatchSync';
 import { createTestServices, type DeviceOptions, type TestDevice } from '../support/device';
+import { flushPromises } from '../support/flushPromises';
 
 export const ENTRY_ID = '3f2b8c1e-7a4d-4e9b-9c55-0d1e2f3a4b5c';
 export const OTHER_ENTRY_ID = 'a81c64d0-52fe-4b37-8e19-6b7c8d9e0f1a';
@@ -29,10 +24,10 @@ export function listSentMessages(device: TestDevice, type: string) {
     .filter((message) => message.type === type);
 }
 
-/** The fakes and sql.js use only microtasks, so a sync is complete by the next macrotask. */
+/** Runs `action`, and waits for the sync that it starts. */
 export async function runAndSync(action: () => unknown = () => undefined) {
   await action();
-  await setImmediate();
+  await flushPromises();
 }
 
 export function receiveEntry(device: TestDevice, overrides?: Record<string, unknown>) {
@@ -45,9 +40,4 @@ export async function startSyncedPhone(options?: DeviceOptions) {
   const stopSync = startWatchSync(services);
   await runAndSync();
   return { device, services, stopSync };
-}
-
-export async function editAttack(services: Services, attackId: string, changes: Partial<Answers>) {
-  const attack = await services.database.read((sql) => findAttack(sql, attackId));
-  await saveAttack(services, updateDraft(createEditDraft(attack), changes));
 }

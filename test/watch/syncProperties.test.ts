@@ -46,7 +46,7 @@ function checkAfterRandomSteps(checkResult) {
   );
 }
 
-test('no entry is lost, duplicated or brought back', () =>
+test('no entry is lost, duplicated or restored after its deletion', () =>
   checkAfterRandomSteps(async ({ device, expectedDetails }) => {
     const attacks = await device.listAttacks();
 

@@ -14,7 +14,8 @@ import { deleteAttack } from '../../src/services/attacks/deleteAttack';
 import { getCurrentTime } from '../../src/services/currentTime';
 import { deleteAllData } from '../../src/services/deleteAllData';
 import { startWatchSync } from '../../src/services/watch/startWatchSync';
-import { editAttack, runAndSync, startSyncedPhone } from './support';
+import { editAttack } from '../support/editAttack';
+import { runAndSync, startSyncedPhone } from './support';
 
 export interface Step {
   action: string;

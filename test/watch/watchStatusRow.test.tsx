@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp, runAndSettle } from '../support/app';
+import { renderTab, runAndSettle } from '../support/app';
 import { buildEntryMessage } from './support';
 
-async function openSettings() {
-  const device = await renderApp();
-  await openTab('Settings');
-  return device;
-}
-
 test('is absent without watch support', async () => {
-  await openSettings();
+  await renderTab('Settings');
 
   expect(screen.queryByText('Apple Watch')).not.toBeOnTheScreen();
 });
@@ -20,7 +14,7 @@ test.each([
   ['not_installed', 'Not installed'],
   ['ready', 'Ready'],
 ])('follows the status %s', async (status, expectedText) => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
 
   await runAndSettle(() => device.watchLink.setStatus(status));
 
@@ -28,7 +22,7 @@ test.each([
 });
 
 test('shows when the last entry arrived', async () => {
-  const device = await openSettings();
+  const device = await renderTab('Settings');
   await runAndSettle(() => device.watchLink.setStatus('ready'));
 
   await runAndSettle(() => device.watchLink.receiveMessage(buildEntryMessage()));

@@ -1,12 +1,11 @@
 import { listReports } from '../../src/data/reports';
-import { openTab, pressButton, renderApp } from '../support/app';
+import { pressButton, renderTab } from '../support/app';
 import { buildAttack } from '../support/builders';
 import type { DeviceOptions, TestDevice } from '../support/device';
 
 /** The diary has one attack today unless `options` lists others. */
 export async function openReportsTab(options?: DeviceOptions) {
-  const device = await renderApp({ attacks: [buildAttack()], ...options });
-  await openTab('Reports');
+  const device = await renderTab('Reports', { attacks: [buildAttack()], ...options });
   return device;
 }
 

@@ -1,15 +1,14 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { useExitOnAndroidBack } from '../../src/hooks/useExitOnAndroidBack';
 import { RuntimeContext } from '../../src/hooks/useServices';
 import { createOverlayStore } from '../../src/stores/overlayStore';
-import { runAndSettle } from '../support/app';
+import { pressAndroidBack, runAndSettle } from '../support/app';
 
 const Stack = createNativeStackNavigator();
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 function EmptyScreen() {
   return null;
@@ -40,26 +39,22 @@ async function renderInterceptor() {
   return { navigation, overlayStore };
 }
 
-function pressBack() {
-  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
-}
-
-testOnAndroid('does not pop a screen that opens later', async () => {
+test('does not pop a screen that opens later', async () => {
   const { navigation } = await renderInterceptor();
   await runAndSettle(() => navigation.navigate('AttackForm'));
 
-  await pressBack();
+  await pressAndroidBack();
 
   expect(navigation.getCurrentRoute().name).toBe('AttackForm');
 });
 
-testOnAndroid('does not close a sheet that opens later', async () => {
+test('does not close a sheet that opens later', async () => {
   const { overlayStore } = await renderInterceptor();
   const closeSheet = jest.fn(() => true);
   const subscription = BackHandler.addEventListener('hardwareBackPress', closeSheet);
   overlayStore.setState({ openSheetCount: 1 });
 
-  await pressBack();
+  await pressAndroidBack();
   subscription.remove();
 
   expect(closeSheet).not.toHaveBeenCalled();

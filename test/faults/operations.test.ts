@@ -1,4 +1,4 @@
-import { createMemoryReader, getFileBytes } from '../../dev/node/memoryFileStore';
+import { createMemoryReader } from '../../dev/node/memoryFileStore';
 import { createEditDraft, createNewDraft, updateDraft } from '../../src/domain/logging/draft';
 import { ALL_PDF_SECTIONS } from '../../src/domain/reports/pdfOptions';
 import { deleteAttack } from '../../src/services/attacks/deleteAttack';
@@ -11,6 +11,7 @@ import { createCsvReport } from '../../src/services/reports/createCsvReport';
 import { createPdfReport } from '../../src/services/reports/createPdfReport';
 import { deleteReport } from '../../src/services/reports/deleteReport';
 import { startServices } from '../../src/services/startServices';
+import { buildZip } from '../backup/support';
 import {
   buildAttack,
   buildCheckIn,
@@ -19,7 +20,7 @@ import {
   buildRange,
   buildTrigger,
 } from '../support/builders';
-import { createTestDevice, createTestServices } from '../support/device';
+import { createTestDevice } from '../support/device';
 import { dumpTables } from '../support/dumpTables';
 import { JPEG_BYTES } from '../support/fakes';
 import { injectFault } from './faultInjection';
@@ -40,13 +41,12 @@ beforeAll(async () => {
     updatedAtMs: storedAttack.updatedAtMs + 1,
     photos: [buildPhoto()],
   };
-  const { device, services } = await createTestServices({
+  backupBytes = await buildZip({
     triggers: [trigger, buildTrigger({ label: 'Swimming' })],
     medications: [medication],
     checkIns: [buildCheckIn('2026-01-17')],
     attacks: [newerAttack, buildAttack({ photos: [buildPhoto()] })],
   });
-  backupBytes = getFileBytes(device.files.storedFiles, (await createBackup(services)).filePath);
 });
 
 async function saveWithNewPhoto({ services, device }, draft, retainedPhotos) {
@@ -88,9 +88,7 @@ async function runAndRestart(operation, kind = 'error', faultIndex = Infinity) {
   fault.enableFault();
   const [{ status }] = await Promise.allSettled([operation({ services, device, report })]);
 
-  // SQLite discards the open transaction of a process that ended. The connection here stays open.
-  if (kind === 'crash') await Promise.allSettled([device.runSql((sql) => sql.execute('ROLLBACK'))]);
-  await startServices(device);
+  await fault.restartServices();
   const state = {
     tables: await device.runSql(dumpTables),
     files: Object.fromEntries(device.files.storedFiles),

@@ -17,10 +17,6 @@ const TIME_BLOCK_STARTS = Array.from(
 const TIME_BLOCK_START = `(started_at_ms + utc_offset_minutes * ${MINUTE_MS} - local_day * ${DAY_MS})
   / ${TIME_BLOCK_MINUTES * MINUTE_MS} * ${TIME_BLOCK_MINUTES}`;
 
-function formatGroupQuery(expression: string): string {
-  return `SELECT ${expression} AS value, count(*) AS count FROM attacks WHERE ${IN_RANGE} GROUP BY 1`;
-}
-
 /** Counts the attacks for which the SQL `expression` equals each of `values`. */
 async function countValues<Value extends SqlValue>(
   sql: Sql,
@@ -28,14 +24,13 @@ async function countValues<Value extends SqlValue>(
   expression: string,
   values: readonly Value[],
 ): Promise<Distribution<Value>> {
-  const rows = await sql.select<{ value: SqlValue; count: number }>(
-    formatGroupQuery(expression),
-    getRangeParameters(range),
+  // For a few values, a filter per value is faster than GROUP BY, which sorts every attack.
+  const columns = values.map((_, index) => `count(*) FILTER (WHERE value = ?) AS count_${index}`);
+  const [row] = await sql.select<Record<string, number>>(
+    `SELECT ${columns.join(', ')} FROM (SELECT ${expression} AS value FROM attacks WHERE ${IN_RANGE})`,
+    [...values, ...getRangeParameters(range)],
   );
-  const counts = values.map((value) => ({
-    value,
-    count: rows.find((row) => row.value === value)?.count ?? 0,
-  }));
+  const counts = values.map((value, index) => ({ value, count: row?.[`count_${index}`] ?? 0 }));
   return { counts, sampleCount: sumBy(counts, ({ count }) => count) };
 }
 
@@ -53,7 +48,8 @@ async function countMaskBits<Value extends string>(
   const row = await selectTotals<Record<Value | 'sample_count', number>>(
     sql,
     `SELECT total(count) AS sample_count, ${bitColumns.join(', ')}
-     FROM (${formatGroupQuery(maskColumn)}) WHERE value != 0`,
+     FROM (SELECT ${maskColumn} AS value, count(*) AS count FROM attacks WHERE ${IN_RANGE} GROUP BY 1)
+     WHERE value != 0`,
     range,
   );
   return {

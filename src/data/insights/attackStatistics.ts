@@ -1,6 +1,8 @@
+import { MAX_RATING } from '../../domain/attack';
 import type { TemperatureGroup } from '../../domain/insights/correlation';
 import type { Period, Timeline } from '../../domain/insights/periods';
 import { createMean, type Mean } from '../../domain/insights/statistics';
+import { MIN_TEMP_C } from '../../domain/temperature';
 import type { DayRange } from '../../domain/time/calendar';
 import type { Sql } from '../database';
 import { formatPeriodIndex, getRangeParameters, IN_RANGE, selectTotals } from './aggregates';
@@ -58,12 +60,13 @@ export async function listAttackTotalsByPeriod(
 
 /** Groups the attacks that have a temperature and a severity by whole °C and by severity. */
 export function listTemperatureGroups(sql: Sql, range: DayRange): Promise<TemperatureGroup[]> {
-  // floor() is an optional SQLite extension. CAST truncates, so negative fractions need 1 less.
+  // One integer key sorts faster than two. The shift makes CAST, which truncates, round down.
+  const groupKey = `CAST(temp_c - (${MIN_TEMP_C}) AS INTEGER) * ${MAX_RATING + 1} + severity`;
   return sql.select<TemperatureGroup>(
     `SELECT severity, count(*) AS attackCount, min(temp_c) AS minTemp, max(temp_c) AS maxTemp,
        total(temp_c) AS tempSum, total(temp_c * temp_c) AS tempSquareSum
      FROM attacks WHERE ${IN_RANGE} AND temp_c IS NOT NULL AND severity IS NOT NULL
-     GROUP BY CAST(temp_c AS INTEGER) - (temp_c < CAST(temp_c AS INTEGER)), severity`,
+     GROUP BY ${groupKey}`,
     getRangeParameters(range),
   );
 }

@@ -13,7 +13,7 @@ import { getRangeParameters, IN_RANGE } from './aggregates';
 
 // Each query lists every value of its index's leading columns, so that SQLite reads only the index
 // entries of the range. An attack has 1 row at position 0, so those rows count distinct attacks.
-const COUNT_COLUMNS = 'count(*) AS count, total(position = 0) AS first_row_count';
+const COUNT_COLUMNS = 'count(*) AS count, count(*) FILTER (WHERE position = 0) AS first_row_count';
 const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 interface CountRow {

@@ -14,7 +14,7 @@ import { useAction } from '../../src/hooks/useAction';
 import { useDateFormatter } from '../../src/hooks/useEnvironment';
 import { useQuery } from '../../src/hooks/useQuery';
 import { useServices } from '../../src/hooks/useServices';
-import { saveMedication } from '../../src/services/medications';
+import { toggleMedicationArchived } from '../../src/services/medications';
 
 export function MedicationsScreen(): ReactElement {
   const services = useServices();
@@ -22,8 +22,7 @@ export function MedicationsScreen(): ReactElement {
   const { formatDay } = useDateFormatter();
   const [sheet, setSheet] = useState<{ medication?: Medication } | null>(null);
   const archiveAction = useAction(
-    (medication: Medication) =>
-      saveMedication(services, { ...medication, active: !medication.active }),
+    (medication: Medication) => toggleMedicationArchived(services, medication),
     "Couldn't update the medication.",
   );
 

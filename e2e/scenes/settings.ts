@@ -31,5 +31,13 @@ export const scenes: Scene[] = [
   createScene('trigger-invalid', ['Triggers', 'Add trigger', 'Save trigger'], SHEET),
   createScene('medications', ['Medications']),
   createScene('medications-empty', ['Medications'], { setup: {} }),
+  createScene('medication-new-dose', [], {
+    ...SHEET,
+    async open(page) {
+      await openTab(page, 'Settings');
+      await pressButtons(page, 'Medications', /^Nifedipine/);
+      await page.getByLabel('Dose (optional)').fill('60 mg');
+    },
+  }),
   createScene('medication-edit', ['Medications', /^Nifedipine/], SHEET),
 ];

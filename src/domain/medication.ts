@@ -49,3 +49,28 @@ export type MedicationInput = z.infer<typeof medicationInputSchema>;
 export function formatMedication({ name, dose }: Pick<Medication, 'name' | 'dose'>): string {
   return dose === '' ? name : `${name} ${dose}`;
 }
+
+/** Without a stop date, the comparison would count the days after archiving as days on it. */
+export function archiveMedication(medication: Medication, lastDay: EpochDay): Medication {
+  const { startDay, stopDay } = medication;
+  if (startDay === null) return { ...medication, active: false };
+  return {
+    ...medication,
+    active: false,
+    stopDay: Math.max(startDay, Math.min(stopDay ?? lastDay, lastDay)),
+  };
+}
+
+/** A stop date of `today` is taken to be from an archiving that the user is undoing. */
+export function unarchiveMedication(medication: Medication, today: EpochDay): Medication {
+  return {
+    ...medication,
+    active: true,
+    stopDay: medication.stopDay === today ? null : medication.stopDay,
+  };
+}
+
+/** True when saving `dose` would also change what past attacks show. */
+export function isDoseChange(medication: Medication, dose: string): boolean {
+  return medication.active && medication.dose !== '' && medication.dose !== dose.trim();
+}

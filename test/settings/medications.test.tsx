@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listMedications } from '../../src/data/medications';
 import { parseIsoDate } from '../../src/domain/time/calendar';
-import { pickDate, pressButton, renderTab, typeText } from '../support/app';
+import { pickDate, pressButton, runAndSettle, renderTab, typeText } from '../support/app';
 import { buildMedication } from '../support/builders';
 import type { DeviceOptions } from '../support/device';
 
@@ -50,13 +50,13 @@ test('rejects a stop date before the start date', async () => {
   );
 });
 
-test('keeps the id of an edited medication', async () => {
+test('corrects a dose in place', async () => {
   const medication = buildMedication();
   const device = await openMedications({ medications: [medication] });
 
   await pressButton(/^Nifedipine/);
   await typeText('Dose (optional)', '60 mg');
-  await pressButton('Save medication');
+  await pressButton('Correct the dose');
 
   expect(await device.runSql(listMedications)).toMatchObject([
     { id: medication.id, dose: '60 mg' },
@@ -84,4 +84,49 @@ test('keeps the input when the write fails', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   expect(screen.getByDisplayValue('Losartan')).toBeOnTheScreen();
+});
+
+test('a new dose ends the previous one yesterday and starts today', async () => {
+  const medication = buildMedication({ startDay: parseIsoDate('2026-01-01') });
+  const device = await openMedications({ medications: [medication] });
+
+  await pressButton(/^Nifedipine/);
+  await typeText('Dose (optional)', '60 mg');
+  await pressButton('Start new dose today');
+
+  expect(await device.runSql(listMedications)).toMatchObject([
+    { id: medication.id, dose: '30 mg', active: false, stopDay: parseIsoDate('2026-01-17') },
+    { dose: '60 mg', active: true, startDay: parseIsoDate('2026-01-18'), stopDay: null },
+  ]);
+});
+
+test('archiving an ongoing medication stops it today', async () => {
+  const medication = buildMedication({ startDay: parseIsoDate('2026-01-01') });
+  const device = await openMedications({ medications: [medication] });
+
+  await pressButton('Archive Nifedipine');
+
+  expect(await device.runSql(listMedications)).toMatchObject([
+    { stopDay: parseIsoDate('2026-01-18') },
+  ]);
+});
+
+test('unarchiving on the same day removes the stop date', async () => {
+  const medication = buildMedication({ startDay: parseIsoDate('2026-01-01') });
+  const device = await openMedications({ medications: [medication] });
+
+  await pressButton('Archive Nifedipine');
+  await pressButton('Unarchive Nifedipine');
+
+  expect(await device.runSql(listMedications)).toMatchObject([{ stopDay: null }]);
+});
+
+test('cancelling the date dialog leaves an empty date empty', async () => {
+  const device = await openMedications();
+  await pressButton('Add medication');
+  await pressButton('Stop date, Not set');
+
+  await runAndSettle(() => device.DatePicker.mock.lastCall[0].onDismiss());
+
+  expect(screen.getByRole('button', { name: 'Stop date, Not set' })).toBeOnTheScreen();
 });

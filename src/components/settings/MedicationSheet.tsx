@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 
 import {
+  isDoseChange,
   type Medication,
   type MedicationInput,
   medicationInputSchema,
 } from '../../domain/medication';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { saveMedication } from '../../services/medications';
+import { saveMedication, startNewDose } from '../../services/medications';
 import { Button } from '../common/Button';
 import { DateField } from '../common/DateField';
 import { InlineMessage } from '../common/InlineMessage';
@@ -42,13 +43,14 @@ export function MedicationSheet({
   const changeInput = (change: Partial<MedicationInput>): void =>
     setChanges((previous) => ({ ...previous, ...change }));
 
-  const saveAction = useAction(async () => {
+  const saveAction = useAction(async (save: () => Promise<Medication>) => {
     setIsSubmitted(true);
     if (error) return;
-    const savedMedication = await saveMedication(services, input);
+    const savedMedication = await save();
     onSaved?.(savedMedication);
     onClose();
   }, "Couldn't save the medication.");
+  const saveInPlace = (): void => saveAction.run(() => saveMedication(services, input));
 
   return (
     <Sheet
@@ -88,7 +90,20 @@ export function MedicationSheet({
           <InlineMessage message="With a start date, Insights shows the weeks before and after side by side." />
         </>
       )}
-      <Button label="Save medication" isBusy={saveAction.isRunning} onPress={saveAction.run} />
+      {medication && isDoseChange(medication, input.dose) ? (
+        <>
+          <InlineMessage
+            message={`A new dose keeps ${medication.dose} on your past attacks. A correction changes them too.`}
+          />
+          <Button
+            label="Start new dose today"
+            onPress={() => saveAction.run(() => startNewDose(services, medication, input))}
+          />
+          <Button label="Correct the dose" variant="secondary" onPress={saveInPlace} />
+        </>
+      ) : (
+        <Button label="Save medication" isBusy={saveAction.isRunning} onPress={saveInPlace} />
+      )}
     </Sheet>
   );
 }

@@ -19,7 +19,9 @@ const TITLE = 'Backup';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const statusQuery = useQuery(loadBackupStatus);
-  const { job, backup, createAction, shareAction } = useBackup();
+  const { job, backup, createAction, shareAction, confirmAction } = useBackup(() =>
+    navigation.goBack(),
+  );
   const header = <NavigationBar title={TITLE} />;
 
   if (job.progress) {
@@ -47,7 +49,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
               isBusy={shareAction.isRunning}
               onPress={() => shareAction.run(backup)}
             />
-            <Button label="Done" variant="plain" onPress={() => navigation.goBack()} />
+            <Button
+              label="I've saved it"
+              icon="checkmark"
+              variant="secondary"
+              onPress={() => confirmAction.run(backup)}
+            />
           </>
         }
       >

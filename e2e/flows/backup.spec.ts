@@ -15,7 +15,7 @@ test('restores a downloaded backup on first run after "Delete all data"', async 
   const download = await downloadPromise;
   const zipBytes = await readFile(await download.path());
   const photoCount = Object.keys(unzipSync(zipBytes)).filter((name) => /^photos/.test(name)).length;
-  await pressButtons(page, 'Done', 'Delete all data', 'Continue', /^Delete everything/);
+  await pressButtons(page, "I've saved it", 'Delete all data', 'Continue', /^Delete everything/);
 
   await pressButtons(page, 'I understand', 'Restore from a backup');
   await chooseBackupFile(page, download.suggestedFilename(), zipBytes);

@@ -1,6 +1,6 @@
 import { upsertAttacks } from '../../src/data/attackWrites';
 import { dismissBackupReminder, loadBackupReminder } from '../../src/services/backup/backupStatus';
-import { createBackup, shareBackup } from '../../src/services/backup/createBackup';
+import { createBackup, recordBackupSaved } from '../../src/services/backup/createBackup';
 import { getToday } from '../../src/services/currentTime';
 import { buildAttack, buildCheckIn } from '../support/builders';
 import { createTestServices } from '../support/device';
@@ -16,7 +16,7 @@ async function isDueOn({ device }: TestDiary, isoDate: string) {
 
 async function createBackedUpDiary() {
   const diary = await createTestServices({ now: '2026-01-01T12:00:00Z', attacks: [OLD_ATTACK] });
-  await shareBackup(diary.services, await createBackup(diary.services));
+  await recordBackupSaved(diary.services, await createBackup(diary.services));
   return diary;
 }
 

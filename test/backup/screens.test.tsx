@@ -60,9 +60,18 @@ describe('Backup', () => {
     await openBackup();
 
     await pressButton('Create backup');
-    await pressButton('Done');
+    await pressButton("I've saved it");
 
     expect(screen.getByText('Last backup made 18 Jan 2026')).toBeOnTheScreen();
+  });
+
+  test('records no backup that the user has not confirmed as saved', async () => {
+    await openBackup();
+
+    await pressButton('Create backup');
+    await pressButton('Back');
+
+    expect(screen.queryByText(/Last backup made/)).toBeNull();
   });
 
   test('reports a photo file that is missing', async () => {

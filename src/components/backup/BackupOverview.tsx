@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { getLocalDay } from '../../domain/time/zonedTime';
 import { useDateFormatter } from '../../hooks/useEnvironment';
 import type { BackupStatus } from '../../services/backup/backupStatus';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ContentsCard } from './ContentsCard';
 import { IconLine } from './IconLine';
+import { formatLastBackup } from './lastBackupText';
 
 export function BackupOverview({ status }: { status: BackupStatus }): ReactElement {
-  const { formatDay } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
   const { lastBackupTime } = status;
   return (
     <>
@@ -17,16 +16,9 @@ export function BackupOverview({ status }: { status: BackupStatus }): ReactEleme
         <IconLine
           icon="time-outline"
           text={
-            lastBackupTime
-              ? `Last backup made ${formatDay(getLocalDay(lastBackupTime), 'dayMonthYear')}`
-              : 'No backup made yet'
+            lastBackupTime ? formatLastBackup(lastBackupTime, dateFormatter) : 'No backup made yet'
           }
         />
-        {lastBackupTime && (
-          <AppText variant="small" color="textSecondary">
-            Mitten can't see whether you saved it, so check that you still have the file.
-          </AppText>
-        )}
       </ContentsCard>
       <Card title="Why back up?">
         <IconLine

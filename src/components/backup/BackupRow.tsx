@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { lastBackupTimeState } from '../../data/backupState';
-import { getLocalDay } from '../../domain/time/zonedTime';
 import { useDateFormatter } from '../../hooks/useEnvironment';
 import { useQuery } from '../../hooks/useQuery';
 import { ListRow } from '../common/ListRow';
+import { formatLastBackup } from './lastBackupText';
 
 export function BackupRow(): ReactElement {
   const navigation = useNavigation();
-  const { formatDay } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
   const { data: lastBackupTime } = useQuery(lastBackupTimeState.getValue);
   return (
     <ListRow
@@ -17,7 +17,7 @@ export function BackupRow(): ReactElement {
       title="Backup and restore"
       description={
         lastBackupTime
-          ? `Last backup made ${formatDay(getLocalDay(lastBackupTime), 'dayMonthYear')}`
+          ? formatLastBackup(lastBackupTime, dateFormatter)
           : 'How your diary reaches a new phone'
       }
       onPress={() => navigation.navigate('Backup')}

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { createBackup, type CreatedBackup, shareBackup } from '../../services/backup/createBackup';
+import {
+  createBackup,
+  type CreatedBackup,
+  recordBackupSaved,
+} from '../../services/backup/createBackup';
 import { detectBackgrounding } from '../../services/lifecycle';
 import { type Action, useAction } from '../useAction';
 import { useTrackEvent } from '../useAnalytics';
@@ -13,9 +17,10 @@ export interface BackupFlow {
   backup: CreatedBackup | null;
   createAction: Action<[]>;
   shareAction: Action<[CreatedBackup]>;
+  confirmAction: Action<[CreatedBackup]>;
 }
 
-export function useBackup(): BackupFlow {
+export function useBackup(onConfirmed: () => void): BackupFlow {
   const services = useServices();
   const trackEvent = useTrackEvent();
   const failureSummary = "Couldn't create the backup.";
@@ -23,7 +28,8 @@ export function useBackup(): BackupFlow {
   const [backup, setBackup] = useState<CreatedBackup | null>(null);
 
   const shareAction = useAction(
-    (createdBackup: CreatedBackup) => shareBackup(services, createdBackup),
+    (createdBackup: CreatedBackup) =>
+      services.fileExchange.shareFile(createdBackup.filePath, 'zip'),
     "Couldn't open sharing.",
   );
 
@@ -39,5 +45,10 @@ export function useBackup(): BackupFlow {
     if (!wasBackgrounded) shareAction.run(createdBackup);
   }, failureSummary);
 
-  return { job, backup, createAction, shareAction };
+  const confirmAction = useAction(async (createdBackup: CreatedBackup) => {
+    await recordBackupSaved(services, createdBackup);
+    onConfirmed();
+  }, "Couldn't note the date of this backup.");
+
+  return { job, backup, createAction, shareAction, confirmAction };
 }

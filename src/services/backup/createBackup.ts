@@ -35,14 +35,10 @@ export async function createBackup(
   });
 }
 
-/** A backup counts as the last one only once the share sheet has offered it. */
-export async function shareBackup(
-  services: Pick<Services, 'database' | 'fileExchange' | 'logError'>,
+/** Call it when the user confirms, because the share sheet resolves on a cancellation too. */
+export function recordBackupSaved(
+  { database }: Pick<Services, 'database'>,
   backup: CreatedBackup,
 ): Promise<void> {
-  await services.fileExchange.shareFile(backup.filePath, 'zip');
-  // The file is shared by now, so a failure to record the date is not a failure of the backup.
-  await services.database
-    .write((sql) => lastBackupTimeState.setValue(sql, backup.createdAt))
-    .catch(services.logError);
+  return database.write((sql) => lastBackupTimeState.setValue(sql, backup.createdAt));
 }

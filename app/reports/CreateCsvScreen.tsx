@@ -8,6 +8,7 @@ import { Screen } from '../../src/components/common/Screen';
 import { CreateReportButton } from '../../src/components/reports/CreateReportButton';
 import { RangeCard } from '../../src/components/reports/RangeCard';
 import { ReportJobView } from '../../src/components/reports/ReportJobView';
+import { hasReportData } from '../../src/domain/reports/report';
 import { useReportJob } from '../../src/hooks/reports/useReportJob';
 import { useReportRange } from '../../src/hooks/reports/useReportRange';
 import { useServices } from '../../src/hooks/useServices';
@@ -29,7 +30,7 @@ export function CreateCsvScreen(): ReactElement {
           <CreateReportButton
             label="Create CSV"
             state={job.state}
-            isDisabled={preview.attackCount === 0}
+            isDisabled={!hasReportData('csv', preview)}
             onPress={() =>
               job.start((onProgress) => createCsvReport(services, preview.range, onProgress))
             }
@@ -41,7 +42,7 @@ export function CreateCsvScreen(): ReactElement {
         <QueryView query={query} subject="your attacks" skeletonHeights={SKELETON_HEIGHTS}>
           {(loadedPreview) => (
             <>
-              <RangeCard preview={loadedPreview} onChange={setSelection} />
+              <RangeCard kind="csv" preview={loadedPreview} onChange={setSelection} />
               <Card title="What's in the file">
                 <AppText variant="small" color="textSecondary">
                   One row per attack, with its ratings, temperature, triggers, relief, medications

@@ -11,6 +11,7 @@ import { PdfSectionRows } from '../../src/components/reports/PdfSectionRows';
 import { RangeCard } from '../../src/components/reports/RangeCard';
 import { ReportJobView } from '../../src/components/reports/ReportJobView';
 import { ALL_PDF_SECTIONS, hasPdfContent } from '../../src/domain/reports/pdfOptions';
+import { hasReportData } from '../../src/domain/reports/report';
 import { useReportJob } from '../../src/hooks/reports/useReportJob';
 import { useReportRange } from '../../src/hooks/reports/useReportRange';
 import { useServices } from '../../src/hooks/useServices';
@@ -24,7 +25,7 @@ export function CreatePdfScreen(): ReactElement {
   const [sections, setSections] = useState(ALL_PDF_SECTIONS);
   const job = useReportJob();
   const preview = query.data;
-  const hasContent = hasPdfContent(sections, preview?.photoCount ?? 0);
+  const hasContent = preview !== undefined && hasPdfContent(sections, preview);
 
   return (
     <Screen
@@ -34,7 +35,7 @@ export function CreatePdfScreen(): ReactElement {
           <CreateReportButton
             label="Create PDF"
             state={job.state}
-            isDisabled={preview.attackCount === 0 || !hasContent}
+            isDisabled={!hasReportData('pdf', preview) || !hasContent}
             onPress={() =>
               job.start((onProgress) =>
                 createPdfReport(services, { range: preview.range, sections }, onProgress),
@@ -48,7 +49,7 @@ export function CreatePdfScreen(): ReactElement {
         <QueryView query={query} subject="your attacks" skeletonHeights={SKELETON_HEIGHTS}>
           {(loadedPreview) => (
             <>
-              <RangeCard preview={loadedPreview} onChange={setSelection}>
+              <RangeCard kind="pdf" preview={loadedPreview} onChange={setSelection}>
                 <PdfLimitNotices preview={loadedPreview} sections={sections} />
               </RangeCard>
               <SectionHeader title="Include" />

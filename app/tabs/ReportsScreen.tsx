@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { QueryView } from '../../src/components/common/QueryView';
 import { Screen } from '../../src/components/common/Screen';
 import { ScreenTitle } from '../../src/components/common/ScreenTitle';
+import { LogAttackButton } from '../../src/components/diary/LogAttackButton';
 import { NewReportCards } from '../../src/components/reports/NewReportCards';
 import { PastReports } from '../../src/components/reports/PastReports';
 import { useReportsOverview } from '../../src/hooks/reports/useReportsOverview';
@@ -13,15 +12,14 @@ import { useReportsOverview } from '../../src/hooks/reports/useReportsOverview';
 const SKELETON_HEIGHTS = [320, 72, 72];
 
 export function ReportsScreen(): ReactElement {
-  const navigation = useNavigation();
   const query = useReportsOverview();
   return (
     <Screen isTab>
       <ScreenTitle title="Reports" />
       <QueryView query={query} subject="your reports" skeletonHeights={SKELETON_HEIGHTS}>
-        {({ hasAttacks, reports }) => (
+        {({ hasEntries, reports }) => (
           <>
-            {hasAttacks ? (
+            {hasEntries ? (
               <NewReportCards />
             ) : (
               <EmptyState
@@ -29,14 +27,10 @@ export function ReportsScreen(): ReactElement {
                 title="Nothing to report yet"
                 message="Once you've logged an attack, you can create a PDF for your clinician or a CSV for a spreadsheet."
               >
-                <Button
-                  label="Log attack"
-                  icon="add"
-                  onPress={() => navigation.navigate('AttackForm', {})}
-                />
+                <LogAttackButton />
               </EmptyState>
             )}
-            {(hasAttacks || reports.length > 0) && <PastReports reports={reports} />}
+            {(hasEntries || reports.length > 0) && <PastReports reports={reports} />}
           </>
         )}
       </QueryView>

@@ -28,8 +28,13 @@ export async function findCheckIn(sql: Sql, day: EpochDay): Promise<CheckIn | nu
   return checkIn ?? null;
 }
 
-export async function countCheckIns(sql: Sql): Promise<number> {
-  return (await selectValue<number>(sql, 'SELECT count(*) FROM check_ins')) ?? 0;
+export async function countCheckIns(sql: Sql, range: DayRange): Promise<number> {
+  const checkInCount = await selectValue<number>(
+    sql,
+    'SELECT count(*) FROM check_ins WHERE day BETWEEN ? AND ?',
+    [range.startDay, range.endDay],
+  );
+  return checkInCount ?? 0;
 }
 
 export async function upsertCheckIns(sql: Sql, checkIns: readonly CheckIn[]): Promise<void> {

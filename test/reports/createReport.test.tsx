@@ -9,7 +9,7 @@ import {
   pressButton,
   runAndSettle,
 } from '../support/app';
-import { buildAttack, buildPhoto } from '../support/builders';
+import { buildAttack, buildCheckIn, buildPhoto } from '../support/builders';
 import type { TestDevice } from '../support/device';
 import { listStoredReports, openCsvOptions, openPdfOptions, readSharedText } from './steps';
 
@@ -50,6 +50,17 @@ describe('options', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/No attacks on these dates/);
     expect(getCreateButton()).toBeDisabled();
+  });
+
+  test('reports an attack-free range that has daily scores', async () => {
+    const device = await openPdfOptions({
+      attacks: [buildAttack({ startedAt: '2025-01-01T09:00:00Z' })],
+      checkIns: [buildCheckIn('2026-01-16'), buildCheckIn('2026-01-17')],
+    });
+
+    await pressButton('Create PDF');
+
+    expect(readSharedText(device)).toMatch(/>2 days<.{0,80}attack-free/s);
   });
 
   test('explains and blocks a reversed range', async () => {

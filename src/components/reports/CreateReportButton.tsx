@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { formatFailureMessage } from '../../domain/errorMessages';
-import type { ReportJobState } from '../../hooks/reports/useReportJob';
+import { REPORT_FAILURE_SUMMARY, type ReportJobState } from '../../hooks/reports/useReportJob';
 import { TimeoutError } from '../../services/scheduling';
 import { Button } from '../common/Button';
 import { InlineMessage } from '../common/InlineMessage';
 
-const FAILURE_SUMMARY = "Couldn't create report.";
-
 function formatReportFailure(error: unknown): string {
   return error instanceof TimeoutError
-    ? `${FAILURE_SUMMARY} It took too long. Try fewer dates, or leave out the photos.`
-    : formatFailureMessage(FAILURE_SUMMARY, error);
+    ? `${REPORT_FAILURE_SUMMARY} It took too long. Try fewer dates, or leave out the photos.`
+    : formatFailureMessage(REPORT_FAILURE_SUMMARY, error);
 }
 
 interface CreateReportButtonProps {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BORDER_WIDTH, SPACING } from '../../constants/layout';
+import { hasReportData, type ReportKind } from '../../domain/reports/report';
 import { RANGE_CHOICE_LABELS, type RangeSelection } from '../../domain/reports/reportRange';
 import { formatCount } from '../../domain/text';
 import { isEmptyRange } from '../../domain/time/calendar';
@@ -15,13 +16,14 @@ import { DateField } from '../common/DateField';
 import { InlineMessage } from '../common/InlineMessage';
 
 interface RangeCardProps {
+  kind: ReportKind;
   preview: RangePreview;
   onChange: (selection: RangeSelection) => void;
   /** Notices about the selected range. */
   children?: ReactNode;
 }
 
-export function RangeCard({ preview, onChange, children }: RangeCardProps): ReactElement {
+export function RangeCard({ kind, preview, onChange, children }: RangeCardProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const { formatRange } = useDateFormatter();
@@ -67,7 +69,7 @@ export function RangeCard({ preview, onChange, children }: RangeCardProps): Reac
           </AppText>
         </View>
       )}
-      {!isReversed && attackCount === 0 && (
+      {!isReversed && !hasReportData(kind, preview) && (
         <InlineMessage tone="error" message="No attacks on these dates. Choose a longer range." />
       )}
       {children}

@@ -22,7 +22,15 @@ export const MAX_TABLE_ATTACK_COUNT = 2000;
 export const MAX_PDF_PHOTO_COUNT = 48;
 export const PDF_PHOTO_EDGE_PIXELS = 800;
 
-export function hasPdfContent(sections: PdfSections, photoCount: number): boolean {
+export function hasPdfContent(
+  sections: PdfSections,
+  counts: { attackCount: number; photoCount: number },
+): boolean {
   const { summary, charts, attackTable, photos } = sections;
-  return summary || charts || attackTable || (photos && photoCount > 0);
+  return (
+    summary ||
+    charts ||
+    (attackTable && counts.attackCount > 0) ||
+    (photos && counts.photoCount > 0)
+  );
 }

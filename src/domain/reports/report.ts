@@ -25,3 +25,11 @@ const FILE_NAME_PREFIXES: Record<ReportKind, string> = {
 export function formatReportFileName(kind: ReportKind, { startDay, endDay }: DayRange): string {
   return `${FILE_NAME_PREFIXES[kind]}-${formatIsoDate(startDay)}-to-${formatIsoDate(endDay)}.${kind}`;
 }
+
+/** A PDF also reports an attack-free period, which only daily scores can show. */
+export function hasReportData(
+  kind: ReportKind,
+  counts: { attackCount: number; checkInCount: number },
+): boolean {
+  return counts.attackCount > 0 || (kind === 'pdf' && counts.checkInCount > 0);
+}

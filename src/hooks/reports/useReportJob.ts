@@ -3,11 +3,17 @@ import { useState } from 'react';
 
 import { type Report, REPORT_KIND_LABELS } from '../../domain/reports/report';
 import { detectBackgrounding } from '../../services/lifecycle';
-import type { ReportProgress, ReportProgressListener } from '../../services/reports/storeReport';
+import {
+  DiaryDeletedError,
+  type ReportProgress,
+  type ReportProgressListener,
+} from '../../services/reports/storeReport';
 import { useAction } from '../useAction';
 import { useTrackEvent } from '../useAnalytics';
 import { useServices } from '../useServices';
 import { useErrorToast, useToast } from '../useToast';
+
+export const REPORT_FAILURE_SUMMARY = "Couldn't create report.";
 
 type CreateReport = (onProgress: ReportProgressListener) => Promise<Report>;
 
@@ -58,12 +64,14 @@ export function useReportJob(): ReportJob {
       }
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
+      // The user deleted all data, so the report is not expected any more.
+      if (error instanceof DiaryDeletedError) return;
       setState({ status: 'failed', error });
       if (!navigation.isFocused()) throw error;
       logError(error);
       playHaptic('warning');
     }
-  }, "Couldn't create report.");
+  }, REPORT_FAILURE_SUMMARY);
 
   return { state, start: action.run };
 }

@@ -1,16 +1,16 @@
-import { findFirstAttackDay } from '../../data/attackQueries';
+import { findFirstEntryDay } from '../../data/attackQueries';
 import type { Sql } from '../../data/database';
 import { listReports } from '../../data/reports';
 import type { Report } from '../../domain/reports/report';
 import { type QueryResult, useQuery } from '../useQuery';
 
 export interface ReportsOverview {
-  hasAttacks: boolean;
+  hasEntries: boolean;
   reports: Report[];
 }
 
 async function loadReportsOverview(sql: Sql): Promise<ReportsOverview> {
-  return { hasAttacks: (await findFirstAttackDay(sql)) !== null, reports: await listReports(sql) };
+  return { hasEntries: (await findFirstEntryDay(sql)) !== null, reports: await listReports(sql) };
 }
 
 export function useReportsOverview(): QueryResult<ReportsOverview> {

@@ -21,7 +21,7 @@ export async function loadBackupStatus(sql: Sql): Promise<BackupStatus> {
     lastBackupTime: await lastBackupTimeState.getValue(sql),
     attackCount: await countAttacks(sql, ALL_DAYS),
     photoCount: await countPhotos(sql, ALL_DAYS),
-    checkInCount: await countCheckIns(sql),
+    checkInCount: await countCheckIns(sql, ALL_DAYS),
   };
 }
 

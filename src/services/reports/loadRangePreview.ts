@@ -1,4 +1,5 @@
 import { countAttacks, findFirstEntryDay, findLastAttackDay } from '../../data/attackQueries';
+import { countCheckIns } from '../../data/checkIns';
 import type { Sql } from '../../data/database';
 import { countPhotos } from '../../data/photoQueries';
 import { listReports } from '../../data/reports';
@@ -18,6 +19,7 @@ export interface RangePreview {
   selectedChoice: RangeChoice;
   range: DayRange;
   attackCount: number;
+  checkInCount: number;
   photoCount: number;
 }
 
@@ -39,6 +41,7 @@ export async function loadRangePreview(
     selectedChoice: selection.choice,
     range,
     attackCount: await countAttacks(sql, range),
+    checkInCount: await countCheckIns(sql, range),
     photoCount: await countPhotos(sql, range),
   };
 }

@@ -1,8 +1,14 @@
 import { countAttacks } from '../../data/attackQueries';
+import { countCheckIns } from '../../data/checkIns';
 import { wipedAtMsState } from '../../data/diaryReset';
 import { insertReport } from '../../data/reports';
 import { addUnreferencedFiles } from '../../data/unreferencedFiles';
-import { formatReportFileName, type Report, type ReportKind } from '../../domain/reports/report';
+import {
+  formatReportFileName,
+  hasReportData,
+  type Report,
+  type ReportKind,
+} from '../../domain/reports/report';
 import { type DayRange, formatIsoDate } from '../../domain/time/calendar';
 import type { Services } from '../dependencies';
 import { REPORT_DIRECTORY } from '../ports/files';
@@ -18,6 +24,13 @@ export interface ReportProgress {
 
 export type ReportProgressListener = (progress: ReportProgress) => void;
 
+export class DiaryDeletedError extends Error {
+  constructor(reportId: string) {
+    super(`diary was deleted while report ${reportId} was being written`);
+    this.name = 'DiaryDeletedError';
+  }
+}
+
 /** Calls `writeFile` and records its file as a report. A failure leaves neither file nor row. */
 export async function storeReport(
   services: ReportServices,
@@ -26,7 +39,11 @@ export async function storeReport(
   writeFile: (filePath: string) => Promise<void>,
 ): Promise<Report> {
   const { database } = services;
-  if ((await database.read((sql) => countAttacks(sql, range))) === 0) {
+  const counts = await database.read(async (sql) => ({
+    attackCount: await countAttacks(sql, range),
+    checkInCount: await countCheckIns(sql, range),
+  }));
+  if (!hasReportData(kind, counts)) {
     throw new RangeError(
       `range must contain an attack, received ${formatIsoDate(range.startDay)} to ${formatIsoDate(range.endDay)}`,
     );
@@ -45,7 +62,7 @@ export async function storeReport(
       await (isWiped ? addUnreferencedFiles(sql, [filePath]) : insertReport(sql, report));
       return !isWiped;
     });
-    if (!isStored) throw new Error(`diary was deleted while report ${id} was being written`);
+    if (!isStored) throw new DiaryDeletedError(id);
     return report;
   });
 }

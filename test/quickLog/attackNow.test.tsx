@@ -45,6 +45,25 @@ describe('the button', () => {
     expect(screen.getByText('Already logged at 12:00')).toBeOnTheScreen();
   });
 
+  test('can be undone after a duplicate tap', async () => {
+    const device = await renderApp();
+    await pressButton('Attack now');
+    await pressButton('Attack now');
+
+    await pressButton('Undo');
+
+    expect(await device.listAttacks()).toEqual([]);
+  });
+
+  test('withdraws the undo when the user opens the attack', async () => {
+    await renderApp();
+    await pressButton('Attack now');
+
+    await pressButton(/^Attack, Today/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('reports a failed write', async () => {
     const device = await renderApp();
     device.failStatements(/INSERT INTO attacks/);

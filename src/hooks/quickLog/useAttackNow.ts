@@ -6,12 +6,12 @@ import {
 import { type Action, useAction } from '../useAction';
 import { useTrackEvent } from '../useAnalytics';
 import { useDateFormatter } from '../useEnvironment';
-import { useServices } from '../useServices';
+import { useRuntime } from '../useServices';
 import { useToast } from '../useToast';
 
 /** `onLogged` runs once the attack is in the diary, which includes a duplicate tap. */
 export function useAttackNow(onLogged?: () => void): Action<[]> {
-  const services = useServices();
+  const { services, overlayStore } = useRuntime();
   const showToast = useToast();
   const trackEvent = useTrackEvent();
   const { formatTime } = useDateFormatter();
@@ -25,7 +25,9 @@ export function useAttackNow(onLogged?: () => void): Action<[]> {
     const result = await recordAttackNow(services);
     if (result.isDuplicate) {
       const time = formatTime(result.attack.startedAt);
-      showToast({ tone: 'info', message: `Already logged at ${time}` });
+      // The first tap's undo stays available.
+      const action = overlayStore.getState().toast?.action;
+      showToast({ tone: 'info', message: `Already logged at ${time}`, action });
     } else {
       trackEvent('action:quick_log');
       showToast({

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { BackupReminderCard } from '../../src/components/backup/BackupReminderCard';
 import { CheckInCard } from '../../src/components/checkIn/CheckInCard';
-import { Button } from '../../src/components/common/Button';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { QueryView } from '../../src/components/common/QueryView';
 import { Screen } from '../../src/components/common/Screen';
@@ -11,6 +9,7 @@ import { ScreenTitle } from '../../src/components/common/ScreenTitle';
 import { DIARY_SKELETON_HEIGHTS, DiaryList } from '../../src/components/diary/DiaryList';
 import { FloatingActions } from '../../src/components/diary/FloatingActions';
 import { IncompleteFilter } from '../../src/components/diary/IncompleteFilter';
+import { LogAttackButton } from '../../src/components/diary/LogAttackButton';
 import { WeekCard } from '../../src/components/diary/WeekCard';
 import { AttackNowButton } from '../../src/components/quickLog/AttackNowButton';
 import { InProgressCard } from '../../src/components/quickLog/InProgressCard';
@@ -19,14 +18,10 @@ import { useInProgressAttack } from '../../src/hooks/quickLog/useInProgressAttac
 import { useDiary } from '../../src/hooks/useDiary';
 
 export function DiaryScreen(): ReactElement {
-  const navigation = useNavigation();
   // Queries resolve in hook order, so the week card never flashes before the in-progress card.
   const inProgressAttack = useInProgressAttack();
   const { query, loadNextPage, setIncompleteOnly } = useDiary();
   const [actionsHeight, setActionsHeight] = useState(0);
-  const logButton = (
-    <Button label="Log attack" icon="add" onPress={() => navigation.navigate('AttackForm', {})} />
-  );
 
   if (!query.data?.overview.hasAttacks) {
     return (
@@ -39,7 +34,7 @@ export function DiaryScreen(): ReactElement {
                 title="No attacks logged yet"
                 message="When your fingers or toes change color, a few taps are all it takes."
               >
-                {logButton}
+                <LogAttackButton />
                 <AttackNowButton />
               </EmptyState>
               <CheckInCard />
@@ -84,7 +79,7 @@ export function DiaryScreen(): ReactElement {
       />
       <FloatingActions onHeightChange={setActionsHeight}>
         {isAttackNowShown && <AttackNowButton />}
-        {logButton}
+        <LogAttackButton />
       </FloatingActions>
     </Screen>
   );

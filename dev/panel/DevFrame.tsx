@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 24,
     paddingVertical: 12,
-    backgroundColor: PANEL_COLORS.backdrop,
+    backgroundColor: 'black',
   },
   fullScreen: { flex: 1, overflow: 'hidden' },
   phone: {

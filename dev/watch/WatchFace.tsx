@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingTop: 24,
     borderRadius: 48,
-    backgroundColor: PANEL_COLORS.backdrop,
+    backgroundColor: 'black',
   },
   attackButton: {
     height: 132,

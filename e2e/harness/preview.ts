@@ -108,15 +108,6 @@ export async function restartApp(page: Page): Promise<void> {
   await waitUntilLaunched(page);
 }
 
-/** Adds `rows` to the diary, and restarts the app. */
-export async function seedRows(page: Page, rows: ExtraRows): Promise<void> {
-  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
-    key: DIARY_SETUP_STORAGE_KEY,
-    json: JSON.stringify({ rows } satisfies DiarySetup),
-  });
-  await restartApp(page);
-}
-
 export function setStandIns(page: Page, states: Partial<StandInStates>): Promise<void> {
   return page.evaluate((changes) => window.mittenPreview.setStandIns(changes), states);
 }

@@ -7,8 +7,6 @@ const SHARED_COLORS = {
   buttonGradientEnd: '#C39A33',
   logoCuff: '#F3E2B0',
   switchThumb: '#FFFFFF',
-  backdrop: '#000000',
-  onBackdrop: '#FFFFFF',
 };
 
 const DARK_COLORS = {

@@ -44,3 +44,13 @@ export function findTriggerByLabel(
 ): Trigger | undefined {
   return triggers.find((trigger) => getTriggerKey(trigger.label) === getTriggerKey(label));
 }
+
+/** Returns the user's message for an invalid `label`, or one that `otherTriggers` already have. */
+export function validateTriggerLabel(
+  label: string,
+  otherTriggers: readonly Trigger[],
+): string | undefined {
+  const duplicate = findTriggerByLabel(otherTriggers, label);
+  if (duplicate) return `You already have a trigger called "${duplicate.label}".`;
+  return triggerLabelSchema.safeParse(label).error?.issues[0]?.message;
+}

@@ -67,7 +67,7 @@ export function formatZoneSummary(zones: readonly Zone[]): string {
   return joinGroupPhrases(zones, describeGroup);
 }
 
-const DIGIT_NOUNS: Record<LimbGroup, string> = { hands: 'finger', feet: 'toe' };
+export const DIGIT_NOUNS: Record<LimbGroup, string> = { hands: 'finger', feet: 'toe' };
 
 function describeGroupBriefly(group: LimbGroup, zones: readonly Zone[]): string[] {
   const phrases = describeGroup(group, zones);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
+import { CHIP_HEIGHT, SPACING } from '../../constants/layout';
 import type { EpochDay } from '../../domain/time/calendar';
 import type { CheckInAnswer } from '../../services/checkIns';
 import { AppText } from '../common/AppText';
@@ -11,9 +11,6 @@ import { RatingScale } from '../common/RatingScale';
 import { TapTarget } from '../common/TapTarget';
 
 export const SORE_LABEL = 'Sore on a finger or toe';
-
-/** The height of a Chip, which the row reserves while it has none. */
-const ACTION_ROW_HEIGHT = 52;
 
 export function formatCheckInQuestion(day: EpochDay, today: EpochDay): string {
   const dayText = ['today', 'yesterday'][today - day] ?? 'that day';
@@ -91,7 +88,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     rowGap: SPACING.xs,
   },
-  actionRow: { minHeight: ACTION_ROW_HEIGHT, alignContent: 'center', alignItems: 'center' },
+  actionRow: { minHeight: CHIP_HEIGHT, alignContent: 'center', alignItems: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   checkbox: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/layout';
+import { CHIP_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TapTarget } from './TapTarget';
-
-const CHIP_HEIGHT = 52;
 
 interface ChipProps {
   label: string;

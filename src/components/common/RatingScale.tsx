@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/layout';
+import { CHIP_HEIGHT, RADIUS, SPACING } from '../../constants/layout';
 import { MAX_RATING } from '../../domain/attack';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { TapTarget } from './TapTarget';
 
 const RATINGS = Array.from({ length: MAX_RATING + 1 }, (_, rating) => rating);
-const BUTTON_HEIGHT = 52;
 /** The narrowest window in which a card holds 6 targets of the minimum size. */
 const SIX_COLUMN_WINDOW_WIDTH = 375;
 
@@ -71,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
   sixth: { width: '16.66%' },
   quarter: { width: '25%' },
   button: {
-    minHeight: BUTTON_HEIGHT,
+    minHeight: CHIP_HEIGHT,
     alignItems: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,

@@ -12,7 +12,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   children: ReactNode;
   /** A NavigationBar. It stays in view. */
   header?: ReactNode;
@@ -32,7 +32,7 @@ export function Screen({
   isTab = false,
   isScrollable = true,
   scrollRef,
-}: ScreenProps): ReactElement {
+}: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -5,17 +5,17 @@ import type { InsightsData } from '../../hooks/insights/useInsights';
 import { useSetting } from '../../hooks/useSettings';
 import { SectionHeader } from '../common/SectionHeader';
 import { AttackRateCard } from './AttackRateCard';
-import { BandCard } from './BandCard';
+import { BandDistributionCard } from './BandDistributionCard';
+import { BodyMapCard } from './BodyMapCard';
 import { CalendarCard } from './CalendarCard';
 import { DailyScoreCard } from './DailyScoreCard';
 import { InsightsEmptyState } from './InsightsEmptyState';
 import { MedicationCards } from './MedicationCards';
-import { ReliefCard } from './ReliefCard';
+import { ReliefResultsCard } from './ReliefResultsCard';
 import { SeverityCard } from './SeverityCard';
 import { TemperatureCard } from './TemperatureCard';
 import { TimeOfDayCard } from './TimeOfDayCard';
-import { TriggersCard } from './TriggersCard';
-import { ZonesCard } from './ZonesCard';
+import { TopTriggersCard } from './TopTriggersCard';
 
 interface InsightSectionsProps extends InsightsData {
   onShowAll: () => void;
@@ -50,13 +50,13 @@ export const InsightSections = memo(function InsightSections({
         <>
           <SectionHeader title="What your attacks are like" />
           <SeverityCard insights={insights} />
-          <ZonesCard zones={insights.zones} />
-          <BandCard
+          <BodyMapCard zones={insights.zones} />
+          <BandDistributionCard
             title="How long attacks last"
             bands={insights.duration}
             emptyHint="Pick a duration when you log an attack to see how long yours tend to last."
           />
-          <BandCard
+          <BandDistributionCard
             title="Time to warm up"
             bands={insights.rewarming}
             emptyHint="Pick a rewarming time when you log an attack to see how long it tends to take."
@@ -64,11 +64,11 @@ export const InsightSections = memo(function InsightSections({
 
           <SectionHeader title="When they come" />
           <TemperatureCard temperature={insights.temperature} />
-          <TriggersCard triggers={insights.triggers} />
+          <TopTriggersCard triggers={insights.triggers} />
           <TimeOfDayCard timeOfDay={insights.timeOfDay} />
 
           <SectionHeader title="What you've tried" />
-          <ReliefCard relief={insights.relief} />
+          <ReliefResultsCard relief={insights.relief} />
           <MedicationCards insights={insights} />
         </>
       )}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MIN_CHART_ATTACK_COUNT } from '../../domain/insights/insights';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { LogAttackButton } from '../diary/LogAttackButton';
 
 interface InsightsEmptyStateProps {
   attackCount: number;
@@ -16,7 +16,6 @@ export function InsightsEmptyState({
   hasEarlierAttacks,
   onShowAll,
 }: InsightsEmptyStateProps): ReactElement {
-  const navigation = useNavigation();
   const countText = attackCount === 0 ? 'none' : attackCount;
   const status = hasEarlierAttacks
     ? `This range has ${countText}.`
@@ -27,7 +26,7 @@ export function InsightsEmptyState({
       title="Log a few attacks to see insights"
       message={`With ${MIN_CHART_ATTACK_COUNT} attacks, you'll see how often they come, how bad they are and what helps. ${status}`}
     >
-      <Button label="Log attack" icon="add" onPress={() => navigation.navigate('AttackForm', {})} />
+      <LogAttackButton />
       {hasEarlierAttacks && (
         <Button label="Show the whole diary" variant="secondary" onPress={onShowAll} />
       )}

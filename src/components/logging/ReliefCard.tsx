@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import {
-  RELIEF_MEASURES,
-  RELIEF_OUTCOMES,
-  type ReliefMeasure,
-  type ReliefOutcome,
-} from '../../domain/attack';
+import { RELIEF_MEASURES, RELIEF_OUTCOMES, type ReliefMeasure } from '../../domain/attack';
 import { RELIEF_MEASURE_LABELS, RELIEF_OUTCOME_LABELS } from '../../domain/labels';
+import { hasMeasure, toggleMeasure, toggleOutcome } from '../../domain/logging/relief';
 import { useAnswer } from '../../hooks/logging/useAttackForm';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../common/AppText';
@@ -25,20 +21,6 @@ function formatQuestion(measure: ReliefMeasure): string {
 export function ReliefCard(): ReactElement {
   const { createId } = useServices();
   const [entries, setEntries] = useAnswer('reliefEntries');
-  const isSelected = (measure: ReliefMeasure): boolean =>
-    entries.some((entry) => entry.measure === measure);
-
-  function toggleMeasure(measure: ReliefMeasure): void {
-    setEntries(
-      isSelected(measure)
-        ? entries.filter((entry) => entry.measure !== measure)
-        : [...entries, { id: createId(), measure, outcome: 'unsure' }],
-    );
-  }
-
-  function setOutcome(measure: ReliefMeasure, outcome: ReliefOutcome): void {
-    setEntries(entries.map((entry) => (entry.measure === measure ? { ...entry, outcome } : entry)));
-  }
 
   return (
     <Card title="What did you try?">
@@ -47,8 +29,8 @@ export function ReliefCard(): ReactElement {
           <Chip
             key={measure}
             label={RELIEF_MEASURE_LABELS[measure]}
-            isSelected={isSelected(measure)}
-            onPress={() => toggleMeasure(measure)}
+            isSelected={hasMeasure(entries, measure)}
+            onPress={() => setEntries(toggleMeasure(entries, measure, createId))}
           />
         ))}
       </Grid>
@@ -62,7 +44,7 @@ export function ReliefCard(): ReactElement {
             values={RELIEF_OUTCOMES}
             selectedValue={outcome}
             getLabel={(value) => RELIEF_OUTCOME_LABELS[value]}
-            onSelect={(value) => setOutcome(measure, value === outcome ? 'unsure' : value)}
+            onSelect={(value) => setEntries(toggleOutcome(entries, measure, value))}
           />
         </View>
       ))}

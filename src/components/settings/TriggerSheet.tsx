@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { findTriggerByLabel, type Trigger, triggerLabelSchema } from '../../domain/trigger';
+import { type Trigger, validateTriggerLabel } from '../../domain/trigger';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { addTrigger, saveTrigger } from '../../services/triggers';
@@ -21,15 +21,10 @@ export function TriggerSheet({ rename, onSaved, onClose }: TriggerSheetProps): R
   const [label, setLabel] = useState(initialLabel);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  function validateLabel(): string | undefined {
-    const duplicate = rename && findTriggerByLabel(rename.allTriggers, label);
-    if (duplicate && duplicate.id !== rename.trigger.id)
-      return `You already have a trigger called "${duplicate.label}".`;
-    return triggerLabelSchema.safeParse(label).error?.issues[0]?.message;
-  }
-
   const saveAction = useAction(async () => {
-    const validationMessage = validateLabel();
+    // Adding an existing label is no error: addTrigger returns that trigger.
+    const otherTriggers = rename?.allTriggers.filter(({ id }) => id !== rename.trigger.id) ?? [];
+    const validationMessage = validateTriggerLabel(label, otherTriggers);
     setErrorMessage(validationMessage);
     if (validationMessage !== undefined) return;
     const trigger = await (rename

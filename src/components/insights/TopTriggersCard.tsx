@@ -7,7 +7,7 @@ import { Finding, InsightCard } from './InsightCard';
 
 const MAX_ROW_COUNT = 5;
 
-export function TriggersCard({ triggers }: { triggers: Insights['triggers'] }): ReactElement {
+export function TopTriggersCard({ triggers }: { triggers: Insights['triggers'] }): ReactElement {
   return (
     <InsightCard
       title="Top triggers"

@@ -7,7 +7,7 @@ import { RELIEF_MEASURE_LABELS } from '../../domain/labels';
 import { BarList } from './BarList';
 import { Finding, InsightCard } from './InsightCard';
 
-export function ReliefCard({ relief }: { relief: Insights['relief'] }): ReactElement {
+export function ReliefResultsCard({ relief }: { relief: Insights['relief'] }): ReactElement {
   const rows = relief.results.map((result) => ({
     label: RELIEF_MEASURE_LABELS[result.measure],
     value: result.successRate === null ? 'Not rated' : `${Math.round(result.successRate * 100)}%`,

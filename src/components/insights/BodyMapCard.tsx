@@ -14,15 +14,13 @@ import {
   type LimbGroup,
   listGroupZones,
 } from '../../domain/zones';
-import { formatZone } from '../../domain/zoneSummary';
+import { formatZone, DIGIT_NOUNS } from '../../domain/zoneSummary';
 import { ChartView } from '../charts/ChartView';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { FigureTiles } from './FigureTiles';
 import { Finding, InsightCard } from './InsightCard';
 
-const DIGIT_NOUNS: Record<LimbGroup, string> = { hands: 'finger', feet: 'toe' };
-
-export function ZonesCard({ zones }: { zones: Insights['zones'] }): ReactElement {
+export function BodyMapCard({ zones }: { zones: Insights['zones'] }): ReactElement {
   const [chosenGroup, setChosenGroup] = useState<LimbGroup | null>(null);
   const countDigits = (group: LimbGroup): number =>
     sumBy(listGroupZones(group), (zone) => getCount(zones, zone));

@@ -7,13 +7,17 @@ import { BAND_LABELS } from '../../domain/labels';
 import { BarList, createCountRows } from './BarList';
 import { Finding, InsightCard } from './InsightCard';
 
-interface BandCardProps {
+interface BandDistributionCardProps {
   title: string;
   emptyHint: string;
   bands: Distribution<DurationBand | RewarmBand>;
 }
 
-export function BandCard({ title, emptyHint, bands }: BandCardProps): ReactElement {
+export function BandDistributionCard({
+  title,
+  emptyHint,
+  bands,
+}: BandDistributionCardProps): ReactElement {
   return (
     <InsightCard
       title={title}

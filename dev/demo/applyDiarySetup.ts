@@ -13,8 +13,6 @@ import { DIARY_SETUP_STORAGE_KEY, type DiarySetup } from './diarySetup';
 import { type DemoDiary, generateDemoDiary } from './generateDemoDiary';
 import { insertDemoDiary } from './insertDemoDiary';
 
-const SETUP_CACHE_SIZE_KIB = 128 * 1024;
-
 /** Returns the JPEG of the sample photo with this index. */
 export type PhotoPainter = (photoIndex: number) => Promise<Uint8Array>;
 
@@ -83,8 +81,6 @@ export async function applyScheduledDiarySetup(
 
   const database = await openDiary(await dependencies.openConnection(), dependencies.getLocale());
   try {
-    // With the default 2 MB, a large diary spills to the browser's slow file system mid-transaction.
-    await database.read((sql) => sql.execute(`PRAGMA cache_size = -${SETUP_CACHE_SIZE_KIB}`));
     await applyDiarySetup(database, dependencies, JSON.parse(json) as DiarySetup, drawPhoto);
     const { disclaimerAccepted } = await database.read(getSettings);
     await dependencies.disclaimerCache.setAccepted(disclaimerAccepted);

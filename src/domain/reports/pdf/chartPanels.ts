@@ -53,6 +53,11 @@ export function createMarkList(insights: Insights, context: PdfContext): UserLis
   };
 }
 
+function describeMissingChart(attackCount: number, sampleCount: number): string {
+  if (attackCount === 0) return 'No attacks logged';
+  return sampleCount === 0 ? NOT_RECORDED_LABEL : `A chart needs ${MIN_CHART_ATTACK_COUNT} attacks`;
+}
+
 /** With the summary the charts form 2 columns. Alone, each takes the page's width. */
 export function renderChartPanels(
   insights: Insights,
@@ -73,8 +78,7 @@ export function renderChartPanels(
 
   function renderAttackChart(chart: Chart, sampleCount: number): Markup[] {
     if (sampleCount > 0 && attackCount >= MIN_CHART_ATTACK_COUNT) return renderChart(chart);
-    const reason =
-      sampleCount === 0 ? NOT_RECORDED_LABEL : `A chart needs ${MIN_CHART_ATTACK_COUNT} attacks`;
+    const reason = describeMissingChart(attackCount, sampleCount);
     return [markup`<p class="no-chart" style="line-height:${chart.height}px">${reason}</p>`];
   }
 

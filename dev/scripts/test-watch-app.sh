@@ -11,7 +11,7 @@ fi
 # Build products stay outside the repository, where Metro and Jest would crawl them.
 build_directory=${TMPDIR:-/tmp}/mitten-swift-build
 for package in targets modules/mitten-watch; do
-  swift test --package-path "$package" --scratch-path "$build_directory/$package"
+  swift test --disable-swift-testing --package-path "$package" --scratch-path "$build_directory/$package"
 done
 
 swift format lint --strict --recursive targets modules

@@ -82,11 +82,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'temperature-diary-offer',
-    setup: {
-      ...UNDETERMINED,
-      settings: { dailyScoreOn: false },
-      rows: { attacks: [buildAttack(DENIED)] },
-    },
+    setup: { ...UNDETERMINED, rows: { attacks: [buildAttack(DENIED)] } },
+    fullHeight: false,
+  },
+  {
+    name: 'temperature-diary-offer-sheet',
+    setup: { ...UNDETERMINED, rows: { attacks: [buildAttack(DENIED)] } },
+    open: (page) => page.getByRole('button', { name: 'Add the outdoor temperature' }).click(),
+    fullHeight: false,
   },
 
   buildFormScene('automatic', {}),

@@ -17,6 +17,7 @@ describe('an undetermined permission', () => {
   test('is offered on the diary, and a grant captures the saved attack', async () => {
     await renderAppWithSource({ permission: 'undetermined' });
     await logAttack();
+    await pressButton('Add the outdoor temperature');
 
     await pressButton('Allow location');
 
@@ -27,6 +28,7 @@ describe('an undetermined permission', () => {
   test('"No thanks" turns capture off without a dialog', async () => {
     const { device } = await renderAppWithSource({ permission: 'undetermined' });
     await logAttack();
+    await pressButton('Add the outdoor temperature');
 
     await pressButton('No thanks');
 
